@@ -1,0 +1,63 @@
+import { z } from 'zod';
+
+import { boundarySchema } from '../anchor/boundaries';
+
+/** Kinds raised by the watch, in descending priority. */
+export const ALARM_KINDS = [
+  'drag',
+  'gps_lost',
+  'stale',
+  'drag_warning',
+  'battery_critical',
+  'battery_low',
+] as const;
+
+/** Everything that can sound on a phone, in descending priority. */
+export const ALERT_KINDS = [...ALARM_KINDS, 'link_lost', 'test'] as const;
+
+export const SNOOZE_DURATION_MS = 60_000;
+
+export const alarmKindSchema = z.enum(ALARM_KINDS);
+
+/**
+ * - `sounding`: audible and on screen.
+ * - `silenced`: on screen, inaudible until `resumeAt`.
+ * - `latched`: on screen and inaudible. The cause has ended but nobody has acknowledged it.
+ * - `acknowledged`: off screen. The cause remains, so it sounds again at `resumeAt`.
+ * - `closed`: finished.
+ */
+export const alarmPhaseSchema = z.enum([
+  'sounding',
+  'silenced',
+  'latched',
+  'acknowledged',
+  'closed',
+]);
+
+export const alarmSchema = z.object({
+  /** A UUID. */
+  id: z.string(),
+  kind: alarmKindSchema,
+  phase: alarmPhaseSchema,
+  /** False once the boat is back inside, GPS has returned or the battery is charging. */
+  isCauseActive: z.boolean(),
+  /** Number of transitions into `sounding`. `id` and `ringCount` together identify one ring. */
+  ringCount: z.number().int(),
+  firedAt: z.number(),
+  /** Time of the latest acknowledgement. */
+  ackAt: z.number().nullable(),
+  resumeAt: z.number().nullable(),
+  /** Distance from the anchor at `firedAt`. */
+  distanceM: z.number().nullable(),
+  /** The boundary that was crossed. Null for every kind but `drag`. */
+  boundary: boundarySchema.nullable(),
+});
+
+export type AlarmKind = z.infer<typeof alarmKindSchema>;
+export type AlertKind = (typeof ALERT_KINDS)[number];
+export type AlarmPhase = z.infer<typeof alarmPhaseSchema>;
+export type Alarm = z.infer<typeof alarmSchema>;
+
+export function isAwaitingAcknowledgement({ phase }: { phase: AlarmPhase }): boolean {
+  return phase === 'sounding' || phase === 'silenced' || phase === 'latched';
+}

@@ -1,0 +1,65 @@
+import { getSwingCircle } from '../anchor/swingCircle';
+import { formatDistance, formatRadius, type UnitSystem } from '../units/length';
+import type { WatchSnapshot } from '../watch/watchSnapshot';
+import { isAwaitingAcknowledgement, type Alarm, type AlarmKind } from './alarm';
+import type { Alert } from './alert';
+
+const ALARM_TITLES: Record<AlarmKind, string> = {
+  drag: 'Anchor dragging',
+  drag_warning: 'The anchor may be dragging',
+  stale: 'GPS is stale',
+  gps_lost: 'GPS lost',
+  battery_low: 'Battery low',
+  battery_critical: 'Battery critical',
+};
+
+export function getAlarmTitle({ kind, boundary }: Pick<Alarm, 'kind' | 'boundary'>): string {
+  if (boundary === 'sector') return 'Outside the safe sector';
+  if (boundary === 'keep_out') return 'In a keep-out area';
+  return ALARM_TITLES[kind];
+}
+
+function describeDistance({ fix, setup }: WatchSnapshot, units: UnitSystem): string {
+  if (!fix) return 'Check the boat’s position.';
+  const limit = formatRadius(getSwingCircle(setup).limitM, units);
+  return `${formatDistance(fix.distanceM, units)} from the anchor. The limit is ${limit}.`;
+}
+
+function getAlarmBody(alarm: Alarm, snapshot: WatchSnapshot, units: UnitSystem): string {
+  switch (alarm.kind) {
+    case 'drag':
+      return alarm.isCauseActive
+        ? describeDistance(snapshot, units)
+        : 'The boat crossed the limit and is back inside.';
+    case 'drag_warning':
+      return describeDistance(snapshot, units);
+    case 'stale':
+      return alarm.isCauseActive
+        ? 'No accurate position. A drag would go unnoticed.'
+        : 'GPS is back. The watch was without it for a while.';
+    case 'gps_lost':
+      return alarm.isCauseActive
+        ? 'No position at all. Check that location is on and the phone can see the sky.'
+        : 'GPS is back. The watch was without it for a while.';
+    case 'battery_low':
+    case 'battery_critical':
+      return alarm.isCauseActive
+        ? `${snapshot.batteryPct}% left on the phone that keeps watch. Plug it in.`
+        : 'The phone that keeps watch is charging again.';
+  }
+}
+
+/** One alert for each alarm in `snapshot` that awaits acknowledgement. */
+export function createAlarmAlerts(snapshot: WatchSnapshot, units: UnitSystem): Alert[] {
+  return snapshot.alarms.filter(isAwaitingAcknowledgement).map((alarm) => ({
+    id: alarm.id,
+    kind: alarm.kind,
+    phase: alarm.phase,
+    ringCount: alarm.ringCount,
+    firedAt: alarm.firedAt,
+    isCauseActive: alarm.isCauseActive,
+    snoozeRemainingMs: alarm.resumeAt === null ? null : alarm.resumeAt - snapshot.nowMs,
+    title: getAlarmTitle(alarm),
+    body: getAlarmBody(alarm, snapshot, units),
+  }));
+}

@@ -1,0 +1,33 @@
+import type { AnchorSetup } from './anchorSetup';
+
+const MIN_AUTO_BUFFER_M = 5;
+const AUTO_BUFFER_RATIO = 0.1;
+
+type RodeGeometry = Pick<AnchorSetup, 'depthM' | 'bowHeightM' | 'rodeM'>;
+
+export interface SwingCircle {
+  radiusM: number;
+  bufferM: number;
+  /** The alarm boundary: `radiusM + bufferM`. */
+  limitM: number;
+}
+
+export function getRodeM(depthM: number, scope: number): number {
+  return depthM * scope;
+}
+
+/** Horizontal extent of a taut rode. Zero when the rode does not reach the bottom. */
+export function getReachM({ depthM, bowHeightM, rodeM }: RodeGeometry): number {
+  return Math.sqrt(Math.max(0, rodeM ** 2 - (depthM + bowHeightM) ** 2));
+}
+
+/** Scope measured from the bow roller, which is lower than the nominal rode-to-depth ratio. */
+export function getRollerScope({ depthM, bowHeightM, rodeM }: RodeGeometry): number {
+  return rodeM / (depthM + bowHeightM);
+}
+
+export function getSwingCircle(setup: AnchorSetup): SwingCircle {
+  const radiusM = setup.manualRadiusM ?? getReachM(setup) + setup.boatLengthM;
+  const bufferM = setup.manualBufferM ?? Math.max(MIN_AUTO_BUFFER_M, radiusM * AUTO_BUFFER_RATIO);
+  return { radiusM, bufferM, limitM: radiusM + bufferM };
+}

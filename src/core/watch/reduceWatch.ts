@@ -1,0 +1,73 @@
+import { ALARM_KINDS } from '../alarms/alarm';
+import { closeAlarm } from './alarmTransitions';
+import { applyAdjustment } from './applyAdjustment';
+import { applyAlarmAction } from './applyAlarmAction';
+import { applyFix } from './applyFix';
+import { applyRestart } from './applyRestart';
+import { applyBatteryReading, evaluateBatteryAlarm } from './batteryAlarm';
+import { evaluateDragAlarm } from './dragAlarm';
+import { recordGap } from './gaps';
+import { evaluateGpsAlarm } from './gpsAlarm';
+import { advanceClock, type ClockReading } from './watchClock';
+import type { WatchEvent } from './watchEvent';
+import type { WatchState } from './watchState';
+
+/** Events arrive every second, so a long interval between two means the process was suspended. */
+function advanceTime(state: WatchState, reading: ClockReading): WatchState {
+  const next = { ...state, clock: advanceClock(state.clock, reading) };
+  return recordGap(next, 'app_stopped', state.clock.nowMs);
+}
+
+function applyProviderState(state: WatchState, isProviderOn: boolean): WatchState {
+  if (isProviderOn === state.gps.isProviderOn) return state;
+  return { ...state, gps: { ...state.gps, isProviderOn, isConfirmed: false } };
+}
+
+function stopWatch(state: WatchState): WatchState {
+  let next = recordGap(state, 'no_gps', state.gps.lastAcceptedAt);
+  for (const kind of ALARM_KINDS) next = closeAlarm(next, kind);
+  return { ...next, endedAt: state.clock.nowMs };
+}
+
+function applyEvent(state: WatchState, event: WatchEvent): WatchState {
+  switch (event.type) {
+    case 'tick':
+    case 'restart':
+      return state;
+    case 'fix':
+      return applyFix(state, event.fix);
+    case 'battery':
+      return applyBatteryReading(state, event.reading);
+    case 'provider':
+      return applyProviderState(state, event.isOn);
+    case 'adjust':
+      return applyAdjustment(state, event.setup);
+    case 'settings':
+      return { ...state, settings: event.settings };
+    case 'silence':
+    case 'acknowledge':
+      return applyAlarmAction(state, event);
+    case 'stop':
+      return stopWatch(state);
+  }
+}
+
+function evaluateAlarms(state: WatchState): WatchState {
+  let next = evaluateDragAlarm(state);
+  next = evaluateGpsAlarm(next);
+  next = evaluateBatteryAlarm(next, 'battery_critical');
+  return evaluateBatteryAlarm(next, 'battery_low');
+}
+
+/** The whole watch: returns the state that follows `event`, which occurred at `reading`. */
+export function reduceWatch(
+  state: WatchState,
+  event: WatchEvent,
+  reading: ClockReading,
+): WatchState {
+  if (state.endedAt !== null) return state;
+  const current =
+    event.type === 'restart' ? applyRestart(state, reading) : advanceTime(state, reading);
+  const next = applyEvent(current, event);
+  return next.endedAt === null ? evaluateAlarms(next) : next;
+}
