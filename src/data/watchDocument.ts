@@ -1,0 +1,9 @@
+import { watchStateSchema, type WatchState } from '@core/watch/watchState';
+
+import type { DocumentDefinition } from './documentStore';
+
+/** The running watch. Absent while idle. */
+export const watchDocument: DocumentDefinition<WatchState> = {
+  key: 'watch',
+  schema: watchStateSchema,
+};

@@ -1,0 +1,38 @@
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import type { DeviceCheck, DeviceCheckResults } from '@core/readiness/deviceChecks';
+import { runGuarded } from '@core/runtime/runGuarded';
+import { Throttle } from '@core/runtime/throttle';
+
+import type { CoreServices } from '../coreServices';
+
+const POLL_INTERVAL_MS = 3000;
+
+/** Tracks the permissions and system settings that the alarm depends on. */
+export class ReadinessService {
+  /** `results` is null until the first read. */
+  readonly store = createStore<{ results: DeviceCheckResults | null }>(() => ({ results: null }));
+  private readonly poll = new Throttle(POLL_INTERVAL_MS);
+
+  constructor(private readonly services: CoreServices) {
+    const { inputs, ports } = services;
+    inputs.subscribe(() => {
+      if (!inputs.store.getState().isForeground) return;
+      if (this.poll.tryAcquire(ports.clock.read().monotonicMs)) void this.refreshResults();
+    });
+  }
+
+  async refreshResults(): Promise<void> {
+    await runGuarded('deviceChecks.readResults', async () => {
+      const results = await this.services.ports.deviceChecks.readResults();
+      if (!shallow(results, this.store.getState().results)) this.store.setState({ results });
+    });
+  }
+
+  async resolveCheck(check: DeviceCheck): Promise<void> {
+    const { deviceChecks } = this.services.ports;
+    await runGuarded(`deviceChecks.resolveCheck(${check})`, () => deviceChecks.resolveCheck(check));
+    await this.refreshResults();
+  }
+}

@@ -1,0 +1,44 @@
+import { createContext, useCallback, useContext, useSyncExternalStore } from 'react';
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { Settings } from '@core/settings/settings';
+
+import type { Services } from './services';
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error('useServices was called outside ServicesContext');
+  return services;
+}
+
+/**
+ * Like zustand's `useStore`, but does not re-render while the app is in the background.
+ * `selector` must return a stable reference for an unchanged state.
+ */
+export function useServiceState<State, Selection>(
+  store: StoreApi<State>,
+  selector: (state: State) => Selection,
+): Selection {
+  const deviceStore = useServices().inputs.store;
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      function notifyInForeground() {
+        if (deviceStore.getState().isForeground) onChange();
+      }
+      const unsubscribeFromStore = store.subscribe(notifyInForeground);
+      const unsubscribeFromDevice = deviceStore.subscribe(notifyInForeground);
+      return () => {
+        unsubscribeFromStore();
+        unsubscribeFromDevice();
+      };
+    },
+    [store, deviceStore],
+  );
+  return useSyncExternalStore(subscribe, () => selector(store.getState()));
+}
+
+export function useSettings(): Settings {
+  return useServiceState(useServices().settings.store, (settings) => settings);
+}
