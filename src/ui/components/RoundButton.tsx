@@ -1,0 +1,49 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+import { PRESSED_OPACITY, RADIUS, TOUCH_TARGET } from '../metrics';
+import { usePalette } from '../theme';
+import { Icon, type IconName } from './Icon';
+
+interface RoundButtonProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  /** When defined, the button is a toggle. */
+  isOn?: boolean;
+  /** Omits the fill and border, for headers and rows. */
+  isPlain?: boolean;
+}
+
+export function RoundButton({ icon, label, onPress, isOn, isPlain = false }: RoundButtonProps) {
+  const palette = usePalette();
+  const filledStyle = {
+    backgroundColor: isOn ? palette.primary : palette.surface,
+    borderColor: palette.outline,
+    borderWidth: StyleSheet.hairlineWidth,
+  };
+  return (
+    <Pressable
+      role={isOn === undefined ? 'button' : 'switch'}
+      aria-label={label}
+      aria-checked={isOn}
+      onPress={onPress}
+      style={({ pressed }) => [
+        styles.button,
+        !isPlain && filledStyle,
+        pressed && { opacity: PRESSED_OPACITY },
+      ]}
+    >
+      <Icon name={icon} color={isOn ? palette.onPrimary : palette.text} />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: TOUCH_TARGET.regular,
+    height: TOUCH_TARGET.regular,
+    borderRadius: RADIUS.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});
