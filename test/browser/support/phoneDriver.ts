@@ -1,0 +1,79 @@
+import { test as baseTest, type Page } from '@playwright/test';
+
+import { FakePhone } from '../../../dev/phone/fakePhone';
+
+/** Controls the simulated phone behind a page. Tests operate the app itself through its screens. */
+export class PhoneDriver {
+  constructor(readonly page: Page) {}
+
+  /** Loads the app with the boat held at the simulation origin and Welcome already completed. */
+  async openApp({ path = '/', settings = {}, checks = {}, conditions = {}, simulator = {} } = {}) {
+    const defaultChecks = new FakePhone().conditions.getState().checks;
+    const initialItems = {
+      'phone-1/storage/settings': { version: 1, data: { hasCompletedWelcome: true, ...settings } },
+      'phone-1/conditions': { checks: { ...defaultChecks, ...checks }, ...conditions },
+      'phone-1/simulator': {
+        fixedMeasurement: { eastM: 0, northM: 0, accuracyM: 5 },
+        ...simulator,
+      },
+    };
+    await this.page.addInitScript((items) => {
+      if (localStorage.length > 0) return;
+      for (const [key, value] of Object.entries(items)) {
+        localStorage.setItem(key, JSON.stringify(value));
+      }
+    }, initialItems);
+    await this.page.goto(path);
+    await this.page.evaluate(() => window.ridingLight.services.loaded);
+    await this.advanceTime(1);
+  }
+
+  advanceTime(seconds: number) {
+    return this.page.evaluate((value) => window.ridingLight.simulator.advanceTime(value), seconds);
+  }
+
+  /** Holds the boat `distanceM` from the origin and waits one default fix interval. */
+  async moveBoat(distanceM: number, { bearingDeg = 0, accuracyM = 5 } = {}) {
+    const bearingRad = (bearingDeg * Math.PI) / 180;
+    const eastM = distanceM * Math.sin(bearingRad);
+    const northM = distanceM * Math.cos(bearingRad);
+    await this.setSimulator({ fixedMeasurement: { eastM, northM, accuracyM } });
+    await this.advanceTime(2);
+  }
+
+  setSimulator(patch) {
+    return this.page.evaluate((value) => window.ridingLight.simulator.store.setState(value), patch);
+  }
+
+  setConditions(patch) {
+    return this.page.evaluate(
+      (value) => window.ridingLight.simulator.phone.conditions.setState(value),
+      patch,
+    );
+  }
+
+  setChecks(patch) {
+    return this.page.evaluate(
+      (value) => window.ridingLight.simulator.phone.setChecks(value),
+      patch,
+    );
+  }
+
+  getOutputs() {
+    return this.page.evaluate(() => window.ridingLight.simulator.phone.outputs.getState());
+  }
+
+  getButton(name: string | RegExp) {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  openTab(name: string) {
+    return this.page.getByRole('tab', { name }).click();
+  }
+}
+
+export const test = baseTest.extend<{ phone: PhoneDriver }>({
+  phone: ({ page }, provideFixture) => provideFixture(new PhoneDriver(page)),
+});
+
+export { expect } from '@playwright/test';

@@ -1,0 +1,69 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
+
+import { getDestination } from '@core/geo/geodesy';
+import type { Ports } from '@ports/ports';
+import { startServices } from '@state/services';
+
+import { createFakeDevicePorts } from '../../dev/phone/fakeDevicePorts';
+import { createFakeOutputPorts } from '../../dev/phone/fakeOutputPorts';
+import { FakePhone } from '../../dev/phone/fakePhone';
+import { ANCHOR, START_TIME_MS } from './fixtures';
+import { MemoryStorage } from './memoryStorage';
+
+/** Starts the app's real services over fake ports and a manual clock. */
+export async function startTestApp({
+  storage = new MemoryStorage(),
+  secrets = new MemoryStorage(),
+  wallMs = START_TIME_MS,
+  portOverrides = {} as Partial<Ports>,
+} = {}) {
+  const phone = new FakePhone();
+  const time = { wallMs, monotonicMs: 0 };
+  const clock = { read: () => ({ ...time }) };
+  const services = startServices({
+    ...createFakeDevicePorts(phone, 'Test phone'),
+    ...createFakeOutputPorts(phone, clock),
+    clock,
+    storage,
+    secrets,
+    sharing: {
+      shareText: async (sharedText) => phone.outputs.setState({ sharedText }),
+      shareFile: async ({ content }) => phone.outputs.setState({ sharedText: content }),
+    },
+    baseMap: null,
+    ...portOverrides,
+  });
+  await services.loaded;
+  await flushPromises();
+
+  /** Advances both clocks, with one tick per second. */
+  async function advanceTime(seconds: number) {
+    for (let second = 0; second < seconds; second++) {
+      time.wallMs += 1000;
+      time.monotonicMs += 1000;
+      phone.ticks.emit();
+      await flushPromises();
+    }
+  }
+
+  /** Advances one second, then delivers a fix `distanceM` from `ANCHOR`. */
+  async function sendFix(distanceM: number, { accuracyM = 5, bearingDeg = 0 } = {}) {
+    await advanceTime(1);
+    const position = getDestination(ANCHOR, bearingDeg, distanceM);
+    phone.fixes.emit([{ ...position, accuracyM, t: time.wallMs }]);
+    await flushPromises();
+  }
+
+  /** Starts a new process over the same storage. */
+  function restartApp(downtimeS = 0) {
+    return startTestApp({
+      storage,
+      secrets,
+      wallMs: time.wallMs + downtimeS * 1000,
+      portOverrides,
+    });
+  }
+
+  const getOutputs = phone.outputs.getState;
+  return { services, phone, storage, secrets, time, getOutputs, advanceTime, sendFix, restartApp };
+}
