@@ -2,6 +2,7 @@ import type { Ports } from '@ports/ports';
 
 import { AnchorDraftService } from './anchor/anchorDraftService';
 import { createCoreServices } from './coreServices';
+import { LiveTrackService } from './history/liveTrackService';
 import { ReadinessService } from './readiness/readinessService';
 
 /** Builds and starts the app's state. An entry point calls it once, before anything renders. */
@@ -9,6 +10,7 @@ export function startServices(ports: Ports) {
   const core = createCoreServices(ports);
   const readiness = new ReadinessService(core);
   const anchorDraft = new AnchorDraftService(core);
+  const liveTrack = new LiveTrackService(core);
 
   async function loadStoredState(): Promise<void> {
     await core.settings.load();
@@ -17,7 +19,7 @@ export function startServices(ports: Ports) {
     core.inputs.start();
   }
 
-  return { ...core, readiness, anchorDraft, loaded: loadStoredState() };
+  return { ...core, readiness, anchorDraft, liveTrack, loaded: loadStoredState() };
 }
 
 export type Services = ReturnType<typeof startServices>;
