@@ -53,3 +53,8 @@ export type KeepOutArea = z.infer<typeof keepOutAreaSchema>;
 
 /** Everything the user enters about an anchorage. Radius, buffer and limit are derived from it. */
 export type AnchorSetup = z.infer<typeof anchorSetupSchema>;
+
+/** A setup without its position, which is unknown after a drop without a GPS fix. */
+export const setupValuesSchema = anchorSetupSchema.omit({ anchor: true });
+
+export type SetupValues = z.infer<typeof setupValuesSchema>;

@@ -1,9 +1,9 @@
-import type { AnchorSetup } from './anchorSetup';
+import type { SetupValues } from './anchorSetup';
 
 const MIN_AUTO_BUFFER_M = 5;
 const AUTO_BUFFER_RATIO = 0.1;
 
-type RodeGeometry = Pick<AnchorSetup, 'depthM' | 'bowHeightM' | 'rodeM'>;
+type RodeGeometry = Pick<SetupValues, 'depthM' | 'bowHeightM' | 'rodeM'>;
 
 export interface SwingCircle {
   radiusM: number;
@@ -26,7 +26,7 @@ export function getRollerScope({ depthM, bowHeightM, rodeM }: RodeGeometry): num
   return rodeM / (depthM + bowHeightM);
 }
 
-export function getSwingCircle(setup: AnchorSetup): SwingCircle {
+export function getSwingCircle(setup: SetupValues): SwingCircle {
   const radiusM = setup.manualRadiusM ?? getReachM(setup) + setup.boatLengthM;
   const bufferM = setup.manualBufferM ?? Math.max(MIN_AUTO_BUFFER_M, radiusM * AUTO_BUFFER_RATIO);
   return { radiusM, bufferM, limitM: radiusM + bufferM };

@@ -1,18 +1,151 @@
 import { createStore } from 'zustand/vanilla';
 
+import {
+  applyLateFix,
+  createAdjustmentDraft,
+  createDropDraft,
+  getReminderDelayMs,
+  moveDraftAnchor,
+  updateDraftForm,
+  type AnchorDraft,
+} from '@core/anchor/anchorDraft';
+import type { AnchorForm } from '@core/anchor/anchorForm';
+import type { AnchorSetup } from '@core/anchor/anchorSetup';
+import {
+  createInitialValues,
+  DEFAULT_LENGTHS,
+  rememberedLengthsSchema,
+  type RememberedLengths,
+} from '@core/anchor/rememberedLengths';
+import { validateDraft } from '@core/anchor/validateDraft';
 import type { Position } from '@core/geo/position';
+import { anchorDraftDocument, rememberedLengthsDocument } from '@data/anchorDocuments';
 
 import type { CoreServices } from '../coreServices';
+import type { WatchTransition } from '../watch/watchService';
+import { ApproachRecorder } from './approachRecorder';
+import { UnarmedReminder } from './unarmedReminder';
 
-/** The anchor between Drop Anchor and Arm. */
+interface AnchorDraftState {
+  draft: AnchorDraft | null;
+  /** Why the draft was last refused. Cleared by the next edit. */
+  validationError: string | null;
+}
+
+/** Holds the setup between Drop anchor and Arm, and between Adjust and Apply. */
 export class AnchorDraftService {
-  readonly store = createStore<{ anchor: Position | null }>(() => ({ anchor: null }));
+  readonly store = createStore<AnchorDraftState>(() => ({ draft: null, validationError: null }));
+  readonly approach: ApproachRecorder;
+  readonly reminder: UnarmedReminder;
+  private rememberedLengths: RememberedLengths | null = null;
 
-  constructor(private readonly services: CoreServices) {}
+  constructor(private readonly services: CoreServices) {
+    this.approach = new ApproachRecorder(services);
+    this.reminder = new UnarmedReminder(services);
+    services.watch.subscribeToTransitions((transition) => this.handleWatchTransition(transition));
+    services.position.store.subscribe(({ fix }) => {
+      const { draft } = this.store.getState();
+      if (fix && draft && !draft.anchor) this.setDraft(applyLateFix(draft, fix));
+    });
+    void this.loadDocuments();
+  }
 
   /** Takes the position now, because the boat falls back while the form is being filled. */
   dropAnchor(): void {
-    const { fix } = this.services.position.store.getState();
-    if (fix) this.store.setState({ anchor: { lat: fix.lat, lon: fix.lon } });
+    const { position, settings } = this.services;
+    if (this.store.getState().draft || this.isWatchRunning()) return;
+    const { units, defaultScope } = settings.store.getState();
+    const lengths = this.rememberedLengths ?? DEFAULT_LENGTHS[units];
+    const values = createInitialValues(lengths, defaultScope);
+    this.openDrop(createDropDraft(values, position.store.getState().fix, this.getWallMs()));
+  }
+
+  startAdjustment(): void {
+    const { state } = this.services.watch.store.getState();
+    if (state) this.setDraft(createAdjustmentDraft(state.setup, this.getWallMs()));
+  }
+
+  moveAnchor(anchor: Position): void {
+    const { draft } = this.store.getState();
+    if (draft) this.setDraft(moveDraftAnchor(draft, anchor));
+  }
+
+  updateForm(patch: Partial<AnchorForm>): void {
+    const { draft } = this.store.getState();
+    const { units } = this.services.settings.store.getState();
+    if (draft) this.setDraft(updateDraftForm(draft, patch, units));
+  }
+
+  /** Returns the draft's setup, or null after publishing `validationError`. */
+  validateDraft(): AnchorSetup | null {
+    const { draft } = this.store.getState();
+    if (!draft) return null;
+    const { units } = this.services.settings.store.getState();
+    const result = validateDraft(draft, this.approach.store.getState().boatFix, units);
+    this.store.setState({ validationError: result.error ?? null });
+    return result.value ?? null;
+  }
+
+  /** Arms a drop or applies an adjustment, unless the draft is invalid. */
+  confirmDraft(): void {
+    const { documents, watch } = this.services;
+    const setup = this.validateDraft();
+    if (!setup) return;
+    if (this.isWatchRunning()) watch.adjust(setup);
+    else watch.arm(setup);
+    this.discardDraft();
+    this.rememberedLengths = rememberedLengthsSchema.parse(setup);
+    void documents.write(rememberedLengthsDocument, this.rememberedLengths);
+  }
+
+  discardDraft(): void {
+    if (this.store.getState().draft?.kind === 'drop') this.clearStoredDrop();
+    this.store.setState({ draft: null, validationError: null });
+  }
+
+  private async loadDocuments(): Promise<void> {
+    const { documents } = this.services;
+    const [storedLengths, storedDraft] = await Promise.all([
+      documents.read(rememberedLengthsDocument),
+      documents.read(anchorDraftDocument),
+    ]);
+    this.rememberedLengths ??= storedLengths;
+    if (!storedDraft || this.store.getState().draft) return;
+    if (this.isWatchRunning()) this.clearStoredDrop();
+    else this.openDrop(storedDraft);
+  }
+
+  private handleWatchTransition({ previous, next }: WatchTransition): void {
+    const { draft } = this.store.getState();
+    if (!draft) return;
+    if (previous === null || next.endedAt !== null) {
+      this.discardDraft();
+    } else if (previous.setup.anchor !== next.setup.anchor) {
+      // The Alarm screen can re-set the anchor over an open adjustment, which must not undo that.
+      this.setDraft({ ...draft, anchor: next.setup.anchor });
+    }
+  }
+
+  private openDrop(draft: AnchorDraft): void {
+    this.setDraft(draft);
+    this.reminder.schedule(getReminderDelayMs(draft, this.getWallMs()));
+  }
+
+  private clearStoredDrop(): void {
+    this.reminder.cancel();
+    void this.services.documents.remove(anchorDraftDocument.key);
+  }
+
+  private setDraft(draft: AnchorDraft): void {
+    this.store.setState({ draft, validationError: null });
+    if (draft.kind === 'drop') void this.services.documents.write(anchorDraftDocument, draft);
+  }
+
+  private isWatchRunning(): boolean {
+    return this.services.watch.store.getState().state !== null;
+  }
+
+  private getWallMs(): number {
+    return this.services.ports.clock.read().wallMs;
   }
 }

@@ -1,0 +1,21 @@
+import { getDistanceM } from '../geo/geodesy';
+import type { Position } from '../geo/position';
+import type { Fix } from '../watch/fix';
+
+/** Fixes of a stationary boat are skipped, so that they do not evict the approach. */
+const MIN_FIX_SPACING_M = 4;
+const MAX_FIX_AGE_MS = 3 * 60 * 60_000;
+export const MAX_APPROACH_FIX_COUNT = 500;
+
+/** Returns `track` itself when `fix` is too near its last fix to be recorded. */
+export function appendApproachFix(track: Fix[], fix: Fix): Fix[] {
+  const lastFix = track.at(-1);
+  if (lastFix && getDistanceM(lastFix, fix) < MIN_FIX_SPACING_M) return track;
+  const recentFixes = track.filter(({ t }) => fix.t - t <= MAX_FIX_AGE_MS);
+  return [...recentFixes, fix].slice(-MAX_APPROACH_FIX_COUNT);
+}
+
+export function findNearestFix(track: Fix[], position: Position): Fix | null {
+  const distancesM = track.map((fix) => getDistanceM(fix, position));
+  return track[distancesM.indexOf(Math.min(...distancesM))] ?? null;
+}
