@@ -1,5 +1,6 @@
 import type { Ports } from '@ports/ports';
 
+import { TestAlarmService } from './alarms/testAlarmService';
 import { AnchorDraftService } from './anchor/anchorDraftService';
 import { createCoreServices } from './coreServices';
 import { LiveTrackService } from './history/liveTrackService';
@@ -10,6 +11,7 @@ export function startServices(ports: Ports) {
   const core = createCoreServices(ports);
   const readiness = new ReadinessService(core);
   const anchorDraft = new AnchorDraftService(core);
+  const testAlarm = new TestAlarmService(core);
   const liveTrack = new LiveTrackService(core);
 
   async function loadStoredState(): Promise<void> {
@@ -19,7 +21,7 @@ export function startServices(ports: Ports) {
     core.inputs.start();
   }
 
-  return { ...core, readiness, anchorDraft, liveTrack, loaded: loadStoredState() };
+  return { ...core, readiness, anchorDraft, testAlarm, liveTrack, loaded: loadStoredState() };
 }
 
 export type Services = ReturnType<typeof startServices>;
