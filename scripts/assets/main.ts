@@ -1,0 +1,5 @@
+import { writeImages } from './writeImages';
+import { writeSounds } from './writeSounds';
+
+writeSounds();
+writeImages();
