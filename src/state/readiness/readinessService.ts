@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { DeviceCheck, DeviceCheckResults } from '@core/readiness/deviceChecks';
+import { createReadinessLines, type ReadinessLine } from '@core/readiness/readinessLines';
 import { runGuarded } from '@core/runtime/runGuarded';
 import { Throttle } from '@core/runtime/throttle';
 
@@ -27,6 +28,18 @@ export class ReadinessService {
     await runGuarded('deviceChecks.readResults', async () => {
       const results = await this.services.ports.deviceChecks.readResults();
       if (!shallow(results, this.store.getState().results)) this.store.setState({ results });
+    });
+  }
+
+  /** Reads the checks again, because the polled results can predate a change in system settings. */
+  async readLines(): Promise<ReadinessLine[]> {
+    const { position, inputs, settings } = this.services;
+    await this.refreshResults();
+    return createReadinessLines({
+      results: this.store.getState().results ?? {},
+      accuracyM: position.store.getState().fix?.accuracyM ?? null,
+      battery: inputs.store.getState().battery,
+      settings: settings.store.getState(),
     });
   }
 

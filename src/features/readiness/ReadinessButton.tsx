@@ -1,0 +1,13 @@
+import { router } from 'expo-router';
+
+import { RoundButton } from '@ui/components/RoundButton';
+
+export function ReadinessButton() {
+  return (
+    <RoundButton
+      icon="clipboard-check-outline"
+      label="Ready for the night?"
+      onPress={() => router.navigate('/readiness')}
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import { router } from 'expo-router';
+
+import { getChartProblems } from '@core/readiness/readinessLines';
+import { Notice } from '@ui/components/Notice';
+
+import { useDisplayedWatch } from '../watch/useDisplayedWatch';
+import { useReadinessLines } from './useReadinessLines';
+
+/** Names the first failing readiness line. Renders nothing without a watch or a failing line. */
+export function ReadinessNotice() {
+  const watch = useDisplayedWatch();
+  const [problem, ...otherProblems] = getChartProblems(useReadinessLines() ?? []);
+  if (!watch || !problem) return null;
+
+  const suffix = otherProblems.length > 0 ? `, and ${otherProblems.length} more` : '';
+  return (
+    <Notice
+      message={problem.summary + suffix}
+      action={{ label: 'Check', onPress: () => router.navigate('/readiness') }}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import { Text } from 'react-native-paper';
+
+import {
+  getFailingLines,
+  isArmingBlocked,
+  type ReadinessLine,
+} from '@core/readiness/readinessLines';
+
+function describeReadiness(lines: ReadinessLine[]): string {
+  if (isArmingBlocked(lines)) {
+    return 'Not yet. The watch cannot be armed until precise location is always allowed.';
+  }
+  const failingCount = getFailingLines(lines).length;
+  if (failingCount === 0) return 'Yes. This phone is ready to wake you.';
+  const subject = failingCount === 1 ? 'One thing' : `${failingCount} things`;
+  return `${subject} could keep this phone from waking you.`;
+}
+
+export function ReadinessSummary({ lines }: { lines: ReadinessLine[] }) {
+  return (
+    <Text aria-live="polite" variant="bodyLarge">
+      {describeReadiness(lines)}
+    </Text>
+  );
+}
