@@ -1,0 +1,69 @@
+import { convertFromMetres, formatDistance, type UnitSystem } from '../units/length';
+import type { Fix } from '../watch/fix';
+import { projectPosition, type Point, type Viewport } from './camera';
+import type { ChartPalette } from './chartPalette';
+import { createPath, formatPoint, type Shape } from './shapes';
+
+/** Upper bounds of every accuracy class but the worst. */
+const CLASS_LIMITS_M = [5, 10, 20] as const;
+const COLUMN_SPACING = 12;
+const ROW_SPACING = 10.4;
+/** Relative to the cell's centre, and slightly smaller than the cell. */
+const HEXAGON_PATH = 'm0 -6.4l5.5 3.2v6.4l-5.5 3.2l-5.5 -3.2v-6.4z';
+/** Packs row and column into one number, which is faster as a map key than a string. */
+const ROW_KEY_STRIDE = 2 ** 26;
+
+interface HeatCell extends Point {
+  fixCount: number;
+  accuracySumM: number;
+}
+
+export type HeatCells = ReadonlyMap<number, HeatCell>;
+
+/** Adds `fixes` to a copy of `initialCells`, which must have been binned with the same viewport. */
+export function binFixes(
+  fixes: readonly Fix[],
+  viewport: Viewport,
+  initialCells?: HeatCells,
+): HeatCells {
+  const cells = new Map(initialCells);
+  for (const fix of fixes) {
+    const point = projectPosition(viewport, fix);
+    const row = Math.round(point.y / ROW_SPACING);
+    const rowShift = row % 2 === 0 ? 0 : 0.5;
+    const column = Math.round(point.x / COLUMN_SPACING - rowShift);
+    const key = row * ROW_KEY_STRIDE + column;
+    const cell = cells.get(key);
+    cells.set(key, {
+      x: (column + rowShift) * COLUMN_SPACING,
+      y: row * ROW_SPACING,
+      fixCount: (cell?.fixCount ?? 0) + 1,
+      accuracySumM: (cell?.accuracySumM ?? 0) + fix.accuracyM,
+    });
+  }
+  return cells;
+}
+
+/** One path for each accuracy class. A cell's class is that of its mean accuracy. */
+export function createHeatmapShapes(cells: HeatCells, palette: ChartPalette): Shape[] {
+  const paths = palette.heat.map(() => '');
+  for (const cell of cells.values()) {
+    const meanAccuracyM = cell.accuracySumM / cell.fixCount;
+    const classIndex = CLASS_LIMITS_M.filter((limitM) => meanAccuracyM > limitM).length;
+    paths[classIndex] += `M${formatPoint(cell)}${HEXAGON_PATH}`;
+  }
+  return palette.heat.flatMap((fill, index) => {
+    const path = paths[index];
+    return path ? [createPath(path, { id: `heatmap-${index}`, fill, fillOpacity: 0.85 })] : [];
+  });
+}
+
+export function getHeatmapLegend(palette: ChartPalette, units: UnitSystem) {
+  return palette.heat.map((color, index) => {
+    const limitM = CLASS_LIMITS_M[index];
+    const label = limitM
+      ? `≤${Math.round(convertFromMetres(limitM, units))}`
+      : `>${formatDistance(Math.max(...CLASS_LIMITS_M), units)}`;
+    return { color, label };
+  });
+}

@@ -1,0 +1,170 @@
+import { SCOPE_PRESETS, type AnchorSetup } from '../anchor/anchorSetup';
+import { getSectorWidthDeg, SECTOR_EXEMPT_RADIUS_M } from '../anchor/boundaries';
+import { getReachM, getRodeM, getSwingCircle } from '../anchor/swingCircle';
+import { projectPosition, type Point, type Viewport } from './camera';
+import type { ChartPalette } from './chartPalette';
+import type { ChartScene } from './scene';
+import {
+  createCircle,
+  createLabel,
+  createPath,
+  formatPoint,
+  formatPolyline,
+  getPolarPoint,
+  type Shape,
+} from './shapes';
+
+/** A smaller scope ring would put its label on the anchor symbol. */
+const MIN_SCOPE_RING_RADIUS = 34;
+/** Each label has its own bearing, so labels of close rings do not overlap. */
+const SCOPE_LABEL_BEARINGS_DEG = { 3: 325, 5: 345, 7: 5 };
+
+function getForbiddenStyle({ alarm }: ChartPalette) {
+  return { fill: alarm, fillOpacity: 0.2, stroke: alarm, strokeWidth: 1.5 };
+}
+
+function createCircleShapes(
+  scene: ChartScene,
+  setup: AnchorSetup,
+  viewport: Viewport,
+  palette: ChartPalette,
+): Shape[] {
+  const center = projectPosition(viewport, setup.anchor);
+  const { radiusM, limitM } = getSwingCircle(setup);
+  const radius = radiusM / viewport.metresPerPoint;
+  const limit = limitM / viewport.metresPerPoint;
+  const limitColor = scene.boat?.isInAlarm ? palette.alarm : palette.buffer;
+  const shapes = [
+    createCircle(center, (radius + limit) / 2, {
+      id: 'buffer-band',
+      stroke: limitColor,
+      strokeOpacity: 0.16,
+      strokeWidth: limit - radius,
+    }),
+    createCircle(center, limit, {
+      id: 'buffer-ring',
+      stroke: limitColor,
+      strokeWidth: 2,
+      strokeDasharray: '7 6',
+    }),
+    createCircle(center, radius, {
+      id: 'swing-circle',
+      fill: palette.safe,
+      fillOpacity: 0.09,
+      stroke: palette.safe,
+      strokeWidth: 2.5,
+    }),
+  ];
+  if (!scene.marginM) return shapes;
+  const marginRing = createCircle(center, limit + scene.marginM / viewport.metresPerPoint, {
+    id: 'margin-ring',
+    stroke: limitColor,
+    strokeWidth: 2,
+    strokeDasharray: '0.1 5',
+  });
+  return [...shapes, marginRing];
+}
+
+/** The swing radius that each preset scope would give at this depth. */
+function getScopeRings(setup: AnchorSetup, { metresPerPoint }: Viewport) {
+  return SCOPE_PRESETS.map((scope) => {
+    const reachM = getReachM({ ...setup, rodeM: getRodeM(setup.depthM, scope) });
+    return { scope, reachM, radius: (reachM + setup.boatLengthM) / metresPerPoint };
+  }).filter(({ reachM, radius }) => reachM > 0 && radius >= MIN_SCOPE_RING_RADIUS);
+}
+
+function createScopeShapes(setup: AnchorSetup, viewport: Viewport, palette: ChartPalette): Shape[] {
+  const center = projectPosition(viewport, setup.anchor);
+  const rings = getScopeRings(setup, viewport);
+  const circles = rings.map(({ scope, radius }) =>
+    createCircle(center, radius, {
+      id: `scope-ring-${scope}`,
+      stroke: palette.ink,
+      strokeOpacity: 0.5,
+      strokeWidth: 1.25,
+      strokeDasharray: '0.1 5',
+    }),
+  );
+  const labels = rings.flatMap(({ scope, radius }) => {
+    const point = getPolarPoint(center, SCOPE_LABEL_BEARINGS_DEG[scope], radius);
+    return createLabel(`scope-label-${scope}`, `${scope}:1`, point, palette);
+  });
+  return [...circles, ...labels];
+}
+
+/** The part of a ring that runs clockwise from `fromDeg` for `widthDeg`. */
+function formatRingSegment(
+  center: Point,
+  innerRadius: number,
+  outerRadius: number,
+  fromDeg: number,
+  widthDeg: number,
+): string {
+  const largeArcFlag = widthDeg > 180 ? 1 : 0;
+  const formatStart = (radius: number) => formatPoint(getPolarPoint(center, fromDeg, radius));
+  const formatEnd = (radius: number) =>
+    formatPoint(getPolarPoint(center, fromDeg + widthDeg, radius));
+  return [
+    `M${formatStart(outerRadius)}`,
+    `A${outerRadius} ${outerRadius} 0 ${largeArcFlag} 1 ${formatEnd(outerRadius)}`,
+    `L${formatEnd(innerRadius)}`,
+    `A${innerRadius} ${innerRadius} 0 ${largeArcFlag} 0 ${formatStart(innerRadius)}Z`,
+  ].join('');
+}
+
+/** Shades the part of the circle in which the sector raises the alarm. */
+function createSectorShapes(
+  setup: AnchorSetup,
+  viewport: Viewport,
+  palette: ChartPalette,
+): Shape[] {
+  const { limitM } = getSwingCircle(setup);
+  if (!setup.sector || limitM <= SECTOR_EXEMPT_RADIUS_M) return [];
+  const unsafeWidthDeg = 360 - getSectorWidthDeg(setup.sector);
+  if (unsafeWidthDeg === 0) return [];
+  const outline = formatRingSegment(
+    projectPosition(viewport, setup.anchor),
+    SECTOR_EXEMPT_RADIUS_M / viewport.metresPerPoint,
+    limitM / viewport.metresPerPoint,
+    setup.sector.toDeg,
+    unsafeWidthDeg,
+  );
+  return [createPath(outline, { id: 'sector', ...getForbiddenStyle(palette) })];
+}
+
+function createKeepOutShapes(
+  setup: AnchorSetup,
+  viewport: Viewport,
+  palette: ChartPalette,
+): Shape[] {
+  return setup.keepOut.flatMap((area, index) => {
+    const points = area.map((vertex) => projectPosition(viewport, vertex));
+    const labelPoint = {
+      x: points.reduce((sum, { x }) => sum + x, 0) / points.length,
+      y: Math.min(...points.map(({ y }) => y)) - 18,
+    };
+    return [
+      createPath(`${formatPolyline(points)}Z`, {
+        id: `keep-out-${index}`,
+        ...getForbiddenStyle(palette),
+      }),
+      ...createLabel(`keep-out-label-${index}`, 'Keep out', labelPoint, palette),
+    ];
+  });
+}
+
+/** Swing circle, buffer ring, safe sector, keep-out areas and scope rings. */
+export function createZoneShapes(
+  scene: ChartScene,
+  viewport: Viewport,
+  palette: ChartPalette,
+): Shape[] {
+  const { setup } = scene;
+  if (!setup) return [];
+  return [
+    ...createCircleShapes(scene, setup, viewport, palette),
+    ...createSectorShapes(setup, viewport, palette),
+    ...createKeepOutShapes(setup, viewport, palette),
+    ...createScopeShapes(setup, viewport, palette),
+  ];
+}

@@ -1,0 +1,146 @@
+import { useMemo, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { NO_INSETS, unprojectPoint, type Insets, type Size } from '@core/chart/camera';
+import { getChartPalette } from '@core/chart/chartPalette';
+import { fitCamera } from '@core/chart/fitCamera';
+import { createGridShapes, createScaleShapes } from '@core/chart/gridShapes';
+import { getSceneAnchor, type ChartScene } from '@core/chart/scene';
+import { createSymbolShapes } from '@core/chart/symbolShapes';
+import { createZoneShapes } from '@core/chart/zoneShapes';
+import type { Position } from '@core/geo/position';
+import { useServices, useSettings } from '@state/servicesContext';
+import { SPACING } from '@ui/metrics';
+import { useAppTheme } from '@ui/theme';
+
+import { BaseMapLayer } from './BaseMapLayer';
+import { DragHandle, type ChartHandle } from './DragHandle';
+import { HeatmapLegend } from './HeatmapLegend';
+import { ShapeLayer } from './ShapeLayer';
+import { TrackLayers } from './TrackLayers';
+import { useChartCamera, type ChartController } from './useChartCamera';
+import { useLayoutSize } from './useLayoutSize';
+
+export type { ChartController, ChartHandle };
+
+const SCALE_BAR_CLEARANCE = 40;
+
+interface ChartProps {
+  scene: ChartScene;
+  showHeatmap?: boolean;
+  /** Keeps the whole track in view, as well as the circle and the boat. */
+  fitTrack?: boolean;
+  /** The edges that cards, buttons and sheets cover. The circle is fitted to the rest. */
+  insets?: Partial<Insets>;
+  handles?: readonly ChartHandle[];
+  onPress?: (position: Position) => void;
+  ref?: Ref<ChartController>;
+}
+
+function SizedChart({
+  scene,
+  size,
+  showHeatmap = false,
+  fitTrack = false,
+  insets: partialInsets,
+  handles = [],
+  onPress,
+  ref,
+}: ChartProps & { size: Size }) {
+  const { baseMap } = useServices().ports;
+  const { units, mapView, accuracyThresholdM } = useSettings();
+  const palette = getChartPalette(useAppTheme().name, baseMap ? mapView : 'standard');
+  const insets = { ...NO_INSETS, ...partialInsets };
+  const { track, nowMs, boat } = scene;
+  const hasAnchor = getSceneAnchor(scene) !== null;
+  const hasPosition = hasAnchor || boat !== null || track.length > 0;
+  const positions = useMemo(
+    () => (fitTrack ? track.filter(({ accuracyM }) => accuracyM <= accuracyThresholdM) : []),
+    [fitTrack, track, accuracyThresholdM],
+  );
+  const { viewport, panBy, zoomBy, setLocked } = useChartCamera({
+    fittedCamera: fitCamera(scene, size, { insets, positions }),
+    size,
+    insets,
+    resetKey: `${hasAnchor}/${hasPosition}`,
+    controllerRef: ref,
+  });
+
+  const pan = Gesture.Pan()
+    .runOnJS(true)
+    .averageTouches(true)
+    .onChange(({ changeX, changeY }) => panBy({ x: changeX, y: changeY }));
+  const pinch = Gesture.Pinch()
+    .runOnJS(true)
+    .onChange(({ scaleChange, focalX, focalY }) => zoomBy(scaleChange, { x: focalX, y: focalY }));
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .onStart((point) => onPress?.(unprojectPoint(viewport, point)));
+
+  const cornerStyle = {
+    left: insets.left + SPACING.md,
+    bottom: insets.bottom + SCALE_BAR_CLEARANCE,
+  };
+  return (
+    <>
+      <GestureDetector gesture={Gesture.Race(Gesture.Simultaneous(pan, pinch), tap)}>
+        <View
+          accessible
+          role="img"
+          aria-label="Chart"
+          style={[StyleSheet.absoluteFill, { backgroundColor: palette.water }]}
+        >
+          {baseMap && hasPosition && (
+            <BaseMapLayer baseMap={baseMap} viewport={viewport} view={mapView} palette={palette} />
+          )}
+          <ShapeLayer
+            shapes={[
+              ...createGridShapes(scene, viewport, palette, units),
+              ...createZoneShapes(scene, viewport, palette),
+            ]}
+          />
+          <TrackLayers
+            track={track}
+            nowMs={nowMs}
+            viewport={viewport}
+            palette={palette}
+            showHeatmap={showHeatmap}
+          />
+          <ShapeLayer
+            shapes={[
+              ...createSymbolShapes(scene, viewport, palette),
+              ...createScaleShapes(viewport, insets, palette, units),
+            ]}
+          />
+        </View>
+      </GestureDetector>
+      <View style={[styles.corner, cornerStyle]}>
+        {showHeatmap && <HeatmapLegend palette={palette} units={units} />}
+      </View>
+      {handles.map((handle) => (
+        <DragHandle key={handle.id} handle={handle} viewport={viewport} onTouchChange={setLocked} />
+      ))}
+    </>
+  );
+}
+
+/** The interactive chart. It fills its parent. `MiniChart` is the still variant. */
+export function Chart(props: ChartProps) {
+  const { size, handleLayout } = useLayoutSize();
+  return (
+    <View testID="chart" onLayout={handleLayout} style={styles.chart}>
+      {size && <SizedChart {...props} size={size} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { flex: 1, overflow: 'hidden' },
+  corner: {
+    position: 'absolute',
+    alignItems: 'flex-start',
+    gap: SPACING.xs,
+    pointerEvents: 'box-none',
+  },
+});
