@@ -6,6 +6,7 @@ import { AppRoot } from '@features/shell/AppRoot';
 import { startServices } from '@state/services';
 
 import { createDevPorts } from './devPorts';
+import { Workbench } from './panel/Workbench';
 import { persistStore } from './persistStore';
 import { Simulator } from './simulation/simulator';
 
@@ -19,12 +20,19 @@ persistStore(`phone-${phoneId}/simulator`, simulator.store);
 persistStore(`phone-${phoneId}/conditions`, simulator.phone.conditions);
 
 const services = startServices(createDevPorts(simulator, phoneId));
-services.watch.subscribeToTransitions(() => simulator.dropAnchor());
+services.watch.subscribeToTransitions(({ next }) => {
+  if (next.endedAt === null) simulator.anchorToSetup(next.setup);
+  else simulator.raiseAnchor();
+});
 simulator.start();
 
 // The handle for browser tests, benchmarks and the console.
 Object.assign(window, { ridingLight: { simulator, services } });
 
 registerRootComponent(function DevApp() {
-  return <AppRoot services={services} />;
+  return (
+    <Workbench simulator={simulator} services={services}>
+      <AppRoot services={services} />
+    </Workbench>
+  );
 });

@@ -1,6 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
-import { applyOffset } from '@core/geo/geodesy';
+import type { AnchorSetup } from '@core/anchor/anchorSetup';
+import { getReachM, getSwingCircle } from '@core/anchor/swingCircle';
+import { applyOffset, getOffset } from '@core/geo/geodesy';
 import type { Fix } from '@core/watch/fix';
 import type { Clock } from '@ports/time';
 
@@ -17,6 +19,8 @@ import { SIMULATION_ORIGIN } from './origin';
 import { Random } from './random';
 
 const STEP_MS = 1000;
+/** Each yield lets promises settle and React render, which costs far more than a step. */
+const STEPS_PER_YIELD = 30;
 const ORIGIN_OFFSET = { eastM: 0, northM: 0 };
 
 export interface SimulatorState {
@@ -52,6 +56,7 @@ export class Simulator {
   private readonly random: Random;
   private readonly gps: GpsModel;
   private secondsSinceFix = Infinity;
+  private track: Iterator<Measurement, undefined> | null = null;
 
   constructor(seed: number) {
     this.random = new Random(seed);
@@ -71,19 +76,43 @@ export class Simulator {
     for (let second = 0; second < seconds; second++) {
       this.store.setState(({ skewMs }) => ({ skewMs: skewMs + STEP_MS }));
       this.runStep();
-      // Lets the promises that the step started settle before the next one.
-      await Promise.resolve();
+      if (second % STEPS_PER_YIELD === 0) await Promise.resolve();
     }
   }
 
+  /** Anchors the boat at the origin, as if the skipper had not opened the app yet. */
   dropAnchor(): void {
+    const { conditions } = this.store.getState();
+    this.store.setState({ boat: createBoatState(ORIGIN_OFFSET, conditions) });
+  }
+
+  /** Anchors the boat as `setup` describes, unless it is already anchored. */
+  anchorToSetup(setup: AnchorSetup): void {
     const { boat, conditions } = this.store.getState();
-    if (!boat) this.store.setState({ boat: createBoatState(ORIGIN_OFFSET, conditions) });
+    if (boat) return;
+    const reachM = Math.min(getReachM(setup), getSwingCircle(setup).radiusM - conditions.phoneAftM);
+    this.store.setState({
+      conditions: { ...conditions, reachM },
+      boat: createBoatState(getOffset(SIMULATION_ORIGIN, setup.anchor), conditions),
+    });
+  }
+
+  raiseAnchor(): void {
+    if (this.track) this.store.setState({ fixedMeasurement: null });
+    this.track = null;
+    this.store.setState({ boat: null, conditions: DEFAULT_CONDITIONS });
+  }
+
+  /** Takes one measurement per simulated second from `track`, and then holds the last one. */
+  playTrack(track: Iterator<Measurement, undefined>): void {
+    this.track = track;
   }
 
   private runStep(): void {
     const { boat, conditions } = this.store.getState();
     if (boat) this.store.setState({ boat: stepBoat(boat, conditions, this.random) });
+    const trackMeasurement = this.track?.next().value;
+    if (trackMeasurement) this.store.setState({ fixedMeasurement: trackMeasurement });
     this.deliverFix(this.measureFix());
     this.phone.ticks.emit();
   }

@@ -10,6 +10,7 @@ export class PhoneDriver {
   async openApp({ path = '/', settings = {}, checks = {}, conditions = {}, simulator = {} } = {}) {
     const defaultChecks = new FakePhone().conditions.getState().checks;
     const initialItems = {
+      isPanelToggleHidden: true,
       'phone-1/storage/settings': { version: 1, data: { hasCompletedWelcome: true, ...settings } },
       'phone-1/conditions': { checks: { ...defaultChecks, ...checks }, ...conditions },
       'phone-1/simulator': {
