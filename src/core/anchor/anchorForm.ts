@@ -23,8 +23,8 @@ export const anchorFormSchema = setupValuesSchema.extend({
 });
 
 export type AnchorForm = z.infer<typeof anchorFormSchema>;
-export type LengthField = keyof typeof SETUP_RANGES;
-export type AnchorFormErrors = Partial<Record<LengthField, string>>;
+export type LengthFieldName = keyof typeof SETUP_RANGES;
+export type AnchorFormErrors = Partial<Record<LengthFieldName, string>>;
 
 interface ParsedAnchorForm {
   /** Null while any field has an error. */
@@ -65,7 +65,7 @@ export function syncHiddenFields(form: AnchorForm, values: SetupValues): AnchorF
 /** Validates the visible fields. `units` is used for the messages. */
 export function parseAnchorForm(form: AnchorForm, units: UnitSystem): ParsedAnchorForm {
   const errors: AnchorFormErrors = {};
-  function parseField(field: LengthField): number {
+  function parseField(field: LengthFieldName): number {
     const result = parseLengthInput(form[field], SETUP_RANGES[field], units);
     if (result.error !== undefined) errors[field] = result.error;
     return result.value ?? NaN;

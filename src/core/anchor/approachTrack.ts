@@ -19,3 +19,10 @@ export function findNearestFix(track: Fix[], position: Position): Fix | null {
   const distancesM = track.map((fix) => getDistanceM(fix, position));
   return track[distancesM.indexOf(Math.min(...distancesM))] ?? null;
 }
+
+/** The fix before or after `fix`, clamped to the track. A null `fix` stands for the newest. */
+export function getAdjacentFix(track: Fix[], fix: Fix | null, step: -1 | 1): Fix | null {
+  const lastIndex = track.length - 1;
+  const index = fix ? track.indexOf(fix) : lastIndex;
+  return track[Math.min(lastIndex, Math.max(0, index + step))] ?? null;
+}

@@ -5,7 +5,8 @@ import { formatDistance, type UnitSystem } from '../units/length';
 import { createLengthInput, parseLengthInput, type LengthInput } from '../units/lengthInput';
 import { parseBearing } from '../units/numberInput';
 import type { Fix } from '../watch/fix';
-import { SETUP_RANGES, type SetupValues } from './anchorSetup';
+import type { AnchorDraft } from './anchorDraft';
+import { SETUP_RANGES } from './anchorSetup';
 import { getReachM } from './swingCircle';
 
 /** No boat lies further from its anchor than the longest rode plus the longest hull. */
@@ -32,9 +33,9 @@ interface PlacementResult {
   errors: PlacementErrors;
 }
 
-export function createPlacementForm(values: SetupValues, method: PlacementMethod): PlacementForm {
+export function createPlacementForm({ anchor, values }: AnchorDraft): PlacementForm {
   return {
-    method,
+    method: anchor ? 'bearing' : 'coordinates',
     bearingText: '',
     distance: createLengthInput(getReachM(values)),
     trackFix: null,

@@ -3,12 +3,12 @@ import type { Position } from '../geo/position';
 import { formatDistance, formatRadius, type UnitSystem } from '../units/length';
 import type { ParseResult } from '../units/numberInput';
 import type { AnchorDraft } from './anchorDraft';
-import { parseAnchorForm, type LengthField } from './anchorForm';
+import { parseAnchorForm, type LengthFieldName } from './anchorForm';
 import type { AnchorSetup } from './anchorSetup';
 import { findBreach } from './boundaries';
 import { getSwingCircle } from './swingCircle';
 
-export const FIELD_LABELS: Record<LengthField, string> = {
+export const FIELD_LABELS: Record<LengthFieldName, string> = {
   depthM: 'Depth',
   bowHeightM: 'Bow height',
   rodeM: 'Rode length',

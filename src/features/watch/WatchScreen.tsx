@@ -1,13 +1,26 @@
-import { formatPosition } from '@core/units/angle';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+
 import { useServices, useServiceState } from '@state/servicesContext';
-import { Row } from '@ui/components/Row';
-import { Screen } from '@ui/components/Screen';
+
+import { AnchorActions } from '../anchor/AnchorActions';
+import { AnchorSheet } from '../anchor/AnchorSheet';
+import { DraftNotices } from '../anchor/DraftNotices';
+import { ReadinessButton } from '../readiness/ReadinessButton';
+import { ReadinessNotice } from '../readiness/ReadinessNotice';
 
 export function WatchScreen() {
-  const fix = useServiceState(useServices().position.store, (state) => state.fix);
+  const draft = useServiceState(useServices().anchorDraft.store, (state) => state.draft);
   return (
-    <Screen isTab title="Watch">
-      <Row icon="crosshairs-gps" title={fix ? formatPosition(fix) : 'Waiting for GPS'} />
-    </Screen>
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <View style={styles.fill}>
+        {draft ? <DraftNotices draft={draft} /> : <ReadinessNotice />}
+        <ReadinessButton />
+      </View>
+      {draft ? <AnchorSheet /> : <AnchorActions />}
+    </KeyboardAvoidingView>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -11,6 +11,7 @@ import {
 } from '@core/anchor/anchorDraft';
 import type { AnchorForm } from '@core/anchor/anchorForm';
 import type { AnchorSetup } from '@core/anchor/anchorSetup';
+import type { PlacementForm } from '@core/anchor/placement';
 import {
   createInitialValues,
   DEFAULT_LENGTHS,
@@ -30,11 +31,15 @@ interface AnchorDraftState {
   draft: AnchorDraft | null;
   /** Why the draft was last refused. Cleared by the next edit. */
   validationError: string | null;
+  /** Set while the user positions the anchor by bearing, track or coordinates. */
+  placement: PlacementForm | null;
 }
+
+const CLOSED_STATE: AnchorDraftState = { draft: null, validationError: null, placement: null };
 
 /** Holds the setup between Drop anchor and Arm, and between Adjust and Apply. */
 export class AnchorDraftService {
-  readonly store = createStore<AnchorDraftState>(() => ({ draft: null, validationError: null }));
+  readonly store = createStore<AnchorDraftState>(() => CLOSED_STATE);
   readonly approach: ApproachRecorder;
   readonly reminder: UnarmedReminder;
   private rememberedLengths: RememberedLengths | null = null;
@@ -76,6 +81,10 @@ export class AnchorDraftService {
     if (draft) this.setDraft(updateDraftForm(draft, patch, units));
   }
 
+  setPlacement(placement: PlacementForm | null): void {
+    this.store.setState({ placement });
+  }
+
   /** Returns the draft's setup, or null after publishing `validationError`. */
   validateDraft(): AnchorSetup | null {
     const { draft } = this.store.getState();
@@ -100,7 +109,7 @@ export class AnchorDraftService {
 
   discardDraft(): void {
     if (this.store.getState().draft?.kind === 'drop') this.clearStoredDrop();
-    this.store.setState({ draft: null, validationError: null });
+    this.store.setState(CLOSED_STATE);
   }
 
   private async loadDocuments(): Promise<void> {

@@ -1,0 +1,16 @@
+import type { Settings } from '../settings/settings';
+import { formatDistance } from '../units/length';
+import type { AnchorDraft } from './anchorDraft';
+
+/** Explains why the pin may not be where the anchor went down. Null when it can be trusted. */
+export function getPositionWarning(
+  { anchor, sourceFix }: AnchorDraft,
+  { accuracyThresholdM, units }: Pick<Settings, 'accuracyThresholdM' | 'units'>,
+): string | null {
+  if (!anchor) return 'No GPS position yet. Wait for one, or type coordinates.';
+  if (!sourceFix) return null;
+  if (sourceFix.accuracyM > accuracyThresholdM) {
+    return `GPS was poor, so the pin may be ${formatDistance(sourceFix.accuracyM, units)} out.`;
+  }
+  return sourceFix.isLate ? 'GPS came after the drop, so the pin may not be on the anchor.' : null;
+}

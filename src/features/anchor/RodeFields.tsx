@@ -1,0 +1,53 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import type { AnchorForm } from '@core/anchor/anchorForm';
+import { SCOPE_PRESETS, type ScopePreset } from '@core/anchor/anchorSetup';
+import { useServices } from '@state/servicesContext';
+import { ChoiceGroup, type Choice } from '@ui/components/ChoiceGroup';
+import { SPACING } from '@ui/metrics';
+import { usePalette } from '@ui/theme';
+
+import { formStyles } from './formStyles';
+import { DraftLengthField } from './LengthField';
+
+const MIN_DEPTH_FIELD_WIDTH = 80;
+
+const SCOPE_CHOICES: Choice<ScopePreset | null>[] = [
+  ...SCOPE_PRESETS.map((scope) => ({ value: scope, label: `${scope}:1` })),
+  { value: null, label: 'Rode' },
+];
+
+/** Depth, and either a scope or a custom rode length. */
+export function RodeFields({ form }: { form: AnchorForm }) {
+  const { anchorDraft } = useServices();
+  const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={formStyles.group}>
+      <View style={formStyles.row}>
+        <DraftLengthField
+          form={form}
+          name="depthM"
+          style={{ flexGrow: 1, flexBasis: MIN_DEPTH_FIELD_WIDTH * fontScale }}
+        />
+        <View style={styles.scope}>
+          <Text aria-hidden variant="labelLarge" style={{ color: palette.textMuted }}>
+            Scope
+          </Text>
+          <ChoiceGroup
+            label="Scope"
+            choices={SCOPE_CHOICES}
+            value={form.scopePreset}
+            onChange={(scopePreset) => anchorDraft.updateForm({ scopePreset })}
+          />
+        </View>
+      </View>
+      {form.scopePreset === null && <DraftLengthField form={form} name="rodeM" />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scope: { flexGrow: 1, flexShrink: 1, gap: SPACING.xs },
+});

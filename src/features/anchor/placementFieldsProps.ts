@@ -1,0 +1,7 @@
+import type { PlacementErrors, PlacementForm } from '@core/anchor/placement';
+
+export interface PlacementFieldsProps {
+  placement: PlacementForm;
+  errors: PlacementErrors;
+  onChange: (patch: Partial<PlacementForm>) => void;
+}
