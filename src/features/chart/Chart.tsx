@@ -17,6 +17,7 @@ import { useAppTheme } from '@ui/theme';
 import { BaseMapLayer } from './BaseMapLayer';
 import { DragHandle, type ChartHandle } from './DragHandle';
 import { HeatmapLegend } from './HeatmapLegend';
+import { MapCredits } from './MapCredits';
 import { ShapeLayer } from './ShapeLayer';
 import { TrackLayers } from './TrackLayers';
 import { useChartCamera, type ChartController } from './useChartCamera';
@@ -116,6 +117,7 @@ function SizedChart({
         </View>
       </GestureDetector>
       <View style={[styles.corner, cornerStyle]}>
+        {baseMap && hasPosition && <MapCredits credits={baseMap.credits[mapView]} />}
         {showHeatmap && <HeatmapLegend palette={palette} units={units} />}
       </View>
       {handles.map((handle) => (

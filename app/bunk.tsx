@@ -1,0 +1,1 @@
+export { BunkScreen as default } from '@features/bunk/BunkScreen';

@@ -1,0 +1,22 @@
+import type { WatchSnapshot } from '../watch/watchSnapshot';
+import type { ChartBoat } from './scene';
+
+/** The status alone does not tell, because `alarm` outranks `stale`. */
+export function isFixCurrent(snapshot: WatchSnapshot, staleTimeoutMs: number): boolean {
+  if (snapshot.status !== 'alarm') return snapshot.status === 'armed';
+  const hasGpsFault = snapshot.alarms.some(
+    ({ kind, isCauseActive }) => isCauseActive && (kind === 'stale' || kind === 'gps_lost'),
+  );
+  return !hasGpsFault && snapshot.fixAgeMs < staleTimeoutMs;
+}
+
+export function createWatchBoat(snapshot: WatchSnapshot, staleTimeoutMs: number): ChartBoat | null {
+  const { fix, status } = snapshot;
+  if (!fix) return null;
+  return {
+    position: fix,
+    accuracyM: fix.accuracyM,
+    isStale: !isFixCurrent(snapshot, staleTimeoutMs),
+    isInAlarm: status === 'alarm',
+  };
+}

@@ -1,0 +1,31 @@
+import { useRouter } from 'expo-router';
+import { memo } from 'react';
+import { Pressable } from 'react-native';
+
+import { useServices, useServiceState, useSettings } from '@state/servicesContext';
+import { Notice } from '@ui/components/Notice';
+import { PRESSED_OPACITY } from '@ui/metrics';
+
+import { describeDisabledAlerts, describeStorageFault } from './standingNotices';
+
+/** At most two notices, so that they never bury the chart: disabled alerts and storage faults. */
+export const WatchNotices = memo(function WatchNotices() {
+  const router = useRouter();
+  const disabledAlerts = describeDisabledAlerts(useSettings());
+  const storageFault = useServiceState(useServices().storageHealth, describeStorageFault);
+  return (
+    <>
+      {disabledAlerts && (
+        <Pressable
+          role="link"
+          accessibilityHint="Opens Settings"
+          onPress={() => router.navigate('/settings')}
+          style={({ pressed }) => pressed && { opacity: PRESSED_OPACITY }}
+        >
+          <Notice icon="bell-off-outline" message={disabledAlerts} />
+        </Pressable>
+      )}
+      {storageFault && <Notice icon="content-save-alert-outline" message={storageFault} />}
+    </>
+  );
+});

@@ -1,0 +1,87 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { getBearingDeg } from '@core/geo/geodesy';
+import { formatBearing } from '@core/units/angle';
+import { formatDistance } from '@core/units/length';
+import { formatDuration } from '@core/units/time';
+import type { WatchSnapshot } from '@core/watch/watchSnapshot';
+import type { WatchFix } from '@core/watch/watchState';
+import { useServices, useServiceState, useSettings } from '@state/servicesContext';
+import { SPACING } from '@ui/metrics';
+
+import { NO_READING } from './watchSummary';
+
+const MAX_FONT_SCALE = 1.5;
+
+interface ReadingColors {
+  labelColor: string;
+  valueColor: string;
+}
+
+interface ReadingProps extends ReadingColors {
+  label: string;
+  value: string | null;
+}
+
+interface WatchReadingsProps extends ReadingColors {
+  watch: WatchSnapshot | null;
+  currentFix: WatchFix | null;
+}
+
+const Reading = memo(function Reading({ label, value, labelColor, valueColor }: ReadingProps) {
+  return (
+    <View accessible role="group" aria-label={`${label}: ${value ?? 'unknown'}`}>
+      <Text
+        variant="bodySmall"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={{ color: labelColor }}
+      >
+        {label}
+      </Text>
+      <Text
+        variant="titleSmall"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={[styles.value, { color: valueColor }]}
+      >
+        {value ?? NO_READING}
+      </Text>
+    </View>
+  );
+});
+
+/** The header's small readings. Without a watch, accuracy and battery are this phone's own. */
+export function WatchReadings({ watch, currentFix, ...colors }: WatchReadingsProps) {
+  const { position, inputs } = useServices();
+  const { units } = useSettings();
+  const ownAccuracyM = useServiceState(position.store, ({ fix }) => fix?.accuracyM ?? null);
+  const ownBatteryPct = useServiceState(inputs.store, ({ battery }) => battery.pct);
+  const accuracyM = watch ? watch.accuracyM : ownAccuracyM;
+  const batteryPct = watch ? watch.batteryPct : ownBatteryPct;
+  const bearing =
+    watch && currentFix && formatBearing(getBearingDeg(currentFix, watch.setup.anchor));
+  const accuracy = accuracyM === null ? null : `±${formatDistance(accuracyM, units)}`;
+  return (
+    <View style={styles.readings}>
+      <Reading {...colors} label="To anchor" value={bearing} />
+      <Reading {...colors} label="Accuracy" value={accuracy} />
+      <Reading {...colors} label="Battery" value={batteryPct === null ? null : `${batteryPct}%`} />
+      <Reading
+        {...colors}
+        label="Fix age"
+        value={watch?.fix ? formatDuration(watch.fixAgeMs) : null}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  readings: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
+  value: { fontSize: 16 },
+});
