@@ -5,30 +5,39 @@ import type { Position } from './position';
 export const MAX_COORDINATES_LENGTH = 80;
 const DECIMAL_PLACE_COUNT = 7;
 
-const DECIMAL_DEGREES_PATTERN = /^[^\d]*\d+[.,]\d+[^\d]+\d+[.,]\d+[^\d]*$/;
 const HEMISPHERE_PATTERN = /[NSEW]/i;
+const NUMBER_PATTERN = /\d+([.,]\d+)?/g;
+const DECIMAL_NUMBER_PATTERN = /(\d+)[.,](\d+)/g;
+/** Degrees and minutes for each of latitude and longitude. */
+const MAX_NUMBER_COUNT_WITHOUT_SECONDS = 4;
 
-/** Rewrites the notations that the parser library rejects or misreads. */
-function normalizeNotation(text: string): string {
-  const normalizedText = text
-    .trim()
+function normalizePunctuation(text: string): string {
+  return text
     .replace(/[−–]/g, '-')
     .replace(/[‘’′´]/g, "'")
     .replace(/[“”″]|''/g, '"')
     .replace(/[()]/g, '')
-    .replace(/(\d)-(?=\d)/g, '$1 ');
-  if (!DECIMAL_DEGREES_PATTERN.test(normalizedText)) return normalizedText;
-  // With fewer than three decimals, the library reads `50.15` as 50°15'.
-  return normalizedText.replace(
-    /(\d+)[.,](\d+)/g,
-    (_, degrees: string, fraction: string) => `${degrees}.${fraction.padEnd(3, '0')}`,
+    .replace(/(\d)-(?=\d.*[EW])/gi, '$1 ')
+    .trim();
+}
+
+/**
+ * The library rejects `50.000` and reads `50.15` as 50°15'. A ninth decimal prevents both, and is
+ * removed again by rounding to `DECIMAL_PLACE_COUNT`. Seconds need no padding and allow none.
+ */
+function padFractions(text: string): string {
+  const numberCount = text.match(NUMBER_PATTERN)?.length ?? 0;
+  if (numberCount > MAX_NUMBER_COUNT_WITHOUT_SECONDS) return text;
+  return text.replace(
+    DECIMAL_NUMBER_PATTERN,
+    (_, integer: string, fraction: string) => `${integer}.${fraction.padEnd(8, '0')}1`,
   );
 }
 
 /** Reads latitude then longitude in degrees, degrees and minutes, or degrees, minutes and seconds. */
 export function parseCoordinates(text: string): Position | null {
   if (text.length > MAX_COORDINATES_LENGTH) return null;
-  const normalizedText = normalizeNotation(text);
+  const normalizedText = padFractions(normalizePunctuation(text));
   try {
     const { decimalLatitude, decimalLongitude } = convert(normalizedText, DECIMAL_PLACE_COUNT);
     if (HEMISPHERE_PATTERN.test(normalizedText)) {
