@@ -2,17 +2,20 @@ import { z } from 'zod';
 
 export interface DocumentFormat<Value> {
   schema: z.ZodType<Value>;
+  /** Converts a value to the JSON that `schema` parses. Omitted when they are the same. */
+  encode?: (value: Value) => unknown;
   /** `migrations[0]` converts version 1 to version 2, and so on. */
   migrations?: ((data: unknown) => unknown)[];
 }
 
 const envelopeSchema = z.object({ version: z.number().int().positive(), data: z.unknown() });
 
-function getCurrentVersion({ migrations = [] }: DocumentFormat<unknown>): number {
+function getCurrentVersion<Value>({ migrations = [] }: DocumentFormat<Value>): number {
   return migrations.length + 1;
 }
 
-export function serializeDocument<Value>(format: DocumentFormat<Value>, data: Value): string {
+export function serializeDocument<Value>(format: DocumentFormat<Value>, value: Value): string {
+  const data = format.encode ? format.encode(value) : value;
   return JSON.stringify({ version: getCurrentVersion(format), data });
 }
 

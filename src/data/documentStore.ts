@@ -4,14 +4,34 @@ import { parseDocument, serializeDocument, type DocumentFormat } from './documen
 
 export const QUARANTINE_KEY_PREFIX = 'quarantine/';
 
+/**
+ * On iOS, AsyncStorage keeps values up to this length in one file that it rewrites whole on each
+ * change. A longer value gets a file of its own.
+ */
+const MAX_INLINE_VALUE_LENGTH = 1024;
+
 export interface DocumentDefinition<Value> extends DocumentFormat<Value> {
   key: string;
+}
+
+export interface WriteOptions {
+  /** Pads the text so that the cost of rewriting it does not grow with the rest of the store. */
+  isRewrittenOften?: boolean;
 }
 
 export interface StorageHealth {
   hasFailedWrites: boolean;
   /** Keys whose content was corrupt or could not be read since the app started. */
   unreadableKeys: string[];
+}
+
+function deleteMatchingKeys(
+  collections: (Set<string> | Map<string, unknown>)[],
+  isMatch: (key: string) => boolean,
+): void {
+  for (const collection of collections) {
+    for (const key of [...collection.keys()].filter(isMatch)) collection.delete(key);
+  }
 }
 
 /** Versioned documents in a key-value store. No method rejects; failures go to `onHealthChange`. */
@@ -50,13 +70,51 @@ export class DocumentStore {
     return this.failedReadKeys.has(key);
   }
 
+  /** Whether `key` is among `StorageHealth.unreadableKeys`. */
+  isUnreadable(key: string): boolean {
+    return this.corruptKeys.has(key) || this.failedReadKeys.has(key);
+  }
+
   /** Resolves to whether the value was stored. A failed write stays pending for `retryWrites`. */
-  write<Value>(definition: DocumentDefinition<Value>, value: Value): Promise<boolean> {
-    return this.enqueueWrite(definition.key, serializeDocument(definition, value));
+  write<Value>(
+    definition: DocumentDefinition<Value>,
+    value: Value,
+    { isRewrittenOften = false }: WriteOptions = {},
+  ): Promise<boolean> {
+    const minLength = isRewrittenOften ? MAX_INLINE_VALUE_LENGTH + 1 : 0;
+    const text = serializeDocument(definition, value).padEnd(minLength);
+    return this.enqueueWrite(definition.key, text);
   }
 
   remove(key: string): Promise<boolean> {
     return this.enqueueWrite(key, null);
+  }
+
+  /** The stored keys, quarantined ones included. Resolves to null when the store rejects. */
+  listKeys(): Promise<readonly string[] | null> {
+    return this.storage.getAllKeys().catch(() => null);
+  }
+
+  /**
+   * Removes the documents under `prefix` with their pending writes and quarantined copies. It
+   * writes nothing, so it works on a full store. Resolves to whether it succeeded.
+   */
+  async removeByPrefix(prefix: string): Promise<boolean> {
+    const isMatch = (key: string) =>
+      key.startsWith(prefix) || key.startsWith(QUARANTINE_KEY_PREFIX + prefix);
+    try {
+      deleteMatchingKeys([this.pendingWrites], isMatch);
+      await Promise.all(this.activeFlushes.values());
+      deleteMatchingKeys([this.failedWriteKeys], isMatch);
+      const storedKeys = (await this.storage.getAllKeys()).filter(isMatch);
+      await this.storage.multiRemove(storedKeys);
+      deleteMatchingKeys([this.failedReadKeys, this.corruptKeys, this.protectedKeys], isMatch);
+      return true;
+    } catch {
+      return false;
+    } finally {
+      this.reportHealth();
+    }
   }
 
   async retryWrites(): Promise<void> {

@@ -12,6 +12,15 @@ export function isTrackFixDue(previousFix: Fix | undefined, fix: Fix): boolean {
   return Math.floor(fix.t / TRACK_INTERVAL_MS) > Math.floor(previousFix.t / TRACK_INTERVAL_MS);
 }
 
+/** Also drops fixes that go back in time, which a restart with a changed clock can produce. */
+export function thinTrack<AnyFix extends Fix>(fixes: AnyFix[]): AnyFix[] {
+  const thinnedFixes: AnyFix[] = [];
+  for (const fix of fixes) {
+    if (isTrackFixDue(thinnedFixes.at(-1), fix)) thinnedFixes.push(fix);
+  }
+  return thinnedFixes;
+}
+
 /** The fixes within `LIVE_TRACK_WINDOW_MS` of the newest one. `fixes` ascend in time. */
 export function trimToLiveWindow(fixes: Fix[]): Fix[] {
   const windowStart = (fixes.at(-1)?.t ?? 0) - LIVE_TRACK_WINDOW_MS;
@@ -22,4 +31,9 @@ export function trimToLiveWindow(fixes: Fix[]): Fix[] {
 /** Adds `fix` to a live track. Returns `fixes` itself when thinning drops `fix`. */
 export function appendToLiveTrack(fixes: Fix[], fix: Fix): Fix[] {
   return isTrackFixDue(fixes.at(-1), fix) ? trimToLiveWindow([...fixes, fix]) : fixes;
+}
+
+/** Puts the fixes stored before a restart in front of those received since. */
+export function prependToLiveTrack(storedFixes: Fix[], fixes: Fix[]): Fix[] {
+  return trimToLiveWindow(thinTrack([...storedFixes, ...fixes]));
 }
