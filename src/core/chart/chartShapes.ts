@@ -3,12 +3,12 @@ import { NO_INSETS, type Viewport } from './camera';
 import type { ChartPalette } from './chartPalette';
 import { createGridShapes, createScaleShapes } from './gridShapes';
 import type { ChartScene } from './scene';
-import type { Shape } from './shapes';
+import { isLabelShape, type Shape } from './shapes';
 import { createSymbolShapes } from './symbolShapes';
 import { createTrackShapes } from './trackShapes';
 import { createZoneShapes } from './zoneShapes';
 
-/** A chart with a shorter side is a thumbnail, which has no room for grid and scale. */
+/** A chart with a shorter side is a thumbnail, which has no room for grid, scale and labels. */
 const MIN_GRID_CHART_LENGTH = 120;
 
 interface ChartOptions {
@@ -31,7 +31,9 @@ export function createChartShapes(
     }),
     ...createSymbolShapes(scene, viewport, palette),
   ];
-  if (Math.min(viewport.width, viewport.height) < MIN_GRID_CHART_LENGTH) return shapes;
+  if (Math.min(viewport.width, viewport.height) < MIN_GRID_CHART_LENGTH) {
+    return shapes.filter((shape) => !isLabelShape(shape));
+  }
   return [
     ...createGridShapes(scene, viewport, palette, units),
     ...shapes,

@@ -3,6 +3,7 @@ import type { Point } from './camera';
 import type { ChartPalette } from './chartPalette';
 
 const LABEL_FONT_SIZE = 11;
+const PILL_ID_SUFFIX = '-pill';
 const LABEL_HEIGHT = 16;
 const LABEL_CHARACTER_WIDTH = 6.2;
 
@@ -57,7 +58,7 @@ export function createLabel(
         { x: x + halfLength, y },
       ]),
       {
-        id: `${id}-pill`,
+        id: id + PILL_ID_SUFFIX,
         stroke: palette.casing,
         strokeOpacity: 0.85,
         strokeWidth: LABEL_HEIGHT,
@@ -74,6 +75,10 @@ export function createLabel(
       fill: palette.ink,
     },
   ];
+}
+
+export function isLabelShape({ kind, id }: Shape): boolean {
+  return kind === 'text' || id.endsWith(PILL_ID_SUFFIX);
 }
 
 export function getPolarPoint(center: Point, bearingDeg: number, radius: number): Point {

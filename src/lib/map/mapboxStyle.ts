@@ -2,7 +2,8 @@ import type { MapView } from '@core/settings/settings';
 import type { BaseMap } from '@ports/baseMap';
 
 const API_URL = 'https://api.mapbox.com';
-const DEFAULT_STANDARD_STYLE_URL = 'mapbox://styles/mapbox/outdoors-v12';
+/** Satellite imagery is a tileset and needs no style. */
+const DEFAULT_STYLE_IDS = { standard: 'mapbox/outdoors-v12', satellite: null };
 const STYLE_URL_PATTERN =
   /^(?:mapbox:\/\/styles|https:\/\/api\.mapbox\.com\/styles\/v1)\/([\w.-]+\/[\w-]+)/;
 /** Beyond this zoom MapLibre magnifies tiles, so zooming in offline needs no new ones. */
@@ -27,23 +28,23 @@ export interface MapboxOptions {
   satelliteStyleUrl?: string;
 }
 
-/** MapLibre cannot load `mapbox://` styles, so Mapbox's Static Tiles API renders them as rasters. */
-function getStyleTilePath(styleUrl: string): string {
-  const stylePath = STYLE_URL_PATTERN.exec(styleUrl.trim())?.[1];
-  if (!stylePath)
-    throw new Error(`Expected a style URL like mapbox://styles/owner/id, got "${styleUrl}"`);
-  return `styles/v1/${stylePath}/tiles/512/{z}/{x}/{y}@2x`;
+/** Returns `owner/id`. A mistyped build setting must not take the chart down, so it only warns. */
+function parseStyleId(styleUrl: string | undefined): string | undefined {
+  if (!styleUrl) return undefined;
+  const styleId = STYLE_URL_PATTERN.exec(styleUrl.trim())?.[1];
+  if (!styleId) console.warn(`Expected a URL like mapbox://styles/owner/id, got "${styleUrl}"`);
+  return styleId;
 }
 
+/** MapLibre cannot load `mapbox://` styles, so Mapbox's Static Tiles API renders them as rasters. */
 export function getTileSource(options: MapboxOptions, view: MapView) {
-  const styleUrl =
-    view === 'standard'
-      ? options.standardStyleUrl || DEFAULT_STANDARD_STYLE_URL
-      : options.satelliteStyleUrl;
-  const path = styleUrl ? getStyleTilePath(styleUrl) : 'v4/mapbox.satellite/{z}/{x}/{y}@2x.jpg90';
+  const styleId = parseStyleId(options[`${view}StyleUrl`]) ?? DEFAULT_STYLE_IDS[view];
+  const path = styleId
+    ? `styles/v1/${styleId}/tiles/512/{z}/{x}/{y}@2x`
+    : 'v4/mapbox.satellite/{z}/{x}/{y}@2x.jpg90';
   return {
     urlTemplate: `${API_URL}/${path}?access_token=${encodeURIComponent(options.accessToken)}`,
-    tileSize: styleUrl ? 512 : 256,
+    tileSize: styleId ? 512 : 256,
   };
 }
 
