@@ -25,9 +25,15 @@ test('drops fixes older than three hours', () => {
   expect(appendApproachFix(TRACK, fix)).toEqual([fix]);
 });
 
+test('drops fixes more than 300 m from the boat', () => {
+  const fix = createFix(315);
+
+  expect(appendApproachFix(TRACK, fix)).toEqual([TRACK[2], fix]);
+});
+
 test('drops the oldest fix at capacity', () => {
   const fixes = Array.from({ length: MAX_APPROACH_FIX_COUNT + 1 }, (_, index) =>
-    createFix(index * 10),
+    createFix((index % 2) * 10, index),
   );
 
   expect(fixes.reduce(appendApproachFix, [])).toEqual(fixes.slice(1));

@@ -5,14 +5,19 @@ import type { Fix } from '../watch/fix';
 /** Fixes of a stationary boat are skipped, so that they do not evict the approach. */
 const MIN_FIX_SPACING_M = 4;
 const MAX_FIX_AGE_MS = 3 * 60 * 60_000;
+/** The chart fits the whole track, and a longer one would make a point too hard to pick. */
+const MAX_FIX_DISTANCE_M = 300;
 export const MAX_APPROACH_FIX_COUNT = 500;
 
 /** Returns `track` itself when `fix` is too near its last fix to be recorded. */
 export function appendApproachFix(track: Fix[], fix: Fix): Fix[] {
   const lastFix = track.at(-1);
   if (lastFix && getDistanceM(lastFix, fix) < MIN_FIX_SPACING_M) return track;
-  const recentFixes = track.filter(({ t }) => fix.t - t <= MAX_FIX_AGE_MS);
-  return [...recentFixes, fix].slice(-MAX_APPROACH_FIX_COUNT);
+  const lastExpiredIndex = track.findLastIndex(
+    (trackFix) =>
+      fix.t - trackFix.t > MAX_FIX_AGE_MS || getDistanceM(trackFix, fix) > MAX_FIX_DISTANCE_M,
+  );
+  return [...track.slice(lastExpiredIndex + 1), fix].slice(-MAX_APPROACH_FIX_COUNT);
 }
 
 export function findNearestFix(track: Fix[], position: Position): Fix | null {

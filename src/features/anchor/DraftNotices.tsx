@@ -1,13 +1,14 @@
-import type { AnchorDraft } from '@core/anchor/anchorDraft';
 import { getPositionWarning } from '@core/anchor/positionWarning';
 import { useServices, useServiceState, useSettings } from '@state/servicesContext';
 import { Notice } from '@ui/components/Notice';
 
 /** Warnings about an open draft, shown above the chart. */
-export function DraftNotices({ draft }: { draft: AnchorDraft }) {
-  const { reminder } = useServices().anchorDraft;
-  const isReminderDue = useServiceState(reminder.store, (state) => state.isDue);
-  const positionWarning = getPositionWarning(draft, useSettings());
+export function DraftNotices() {
+  const { anchorDraft } = useServices();
+  const settings = useSettings();
+  const draft = useServiceState(anchorDraft.store, (state) => state.draft);
+  const isReminderDue = useServiceState(anchorDraft.reminder.store, (state) => state.isDue);
+  const positionWarning = draft && getPositionWarning(draft, settings);
   return (
     <>
       {isReminderDue && (

@@ -1,26 +1,105 @@
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useServices, useServiceState } from '@state/servicesContext';
+import { MAX_CONTENT_WIDTH, SPACING, TOUCH_TARGET } from '@ui/metrics';
 
 import { AnchorActions } from '../anchor/AnchorActions';
 import { AnchorSheet } from '../anchor/AnchorSheet';
 import { DraftNotices } from '../anchor/DraftNotices';
+import { DraftRail } from '../anchor/DraftRail';
+import { useDraftChartProps } from '../anchor/useDraftChartProps';
+import { useLiveScene } from '../anchor/useLiveScene';
+import { Chart, type ChartController } from '../chart/Chart';
+import { useLayoutSize } from '../chart/useLayoutSize';
 import { ReadinessButton } from '../readiness/ReadinessButton';
 import { ReadinessNotice } from '../readiness/ReadinessNotice';
+import { WatchHeader } from './WatchHeader';
+import { WatchNotices } from './WatchNotices';
+import { WatchRail } from './WatchRail';
+
+const RAIL_WIDTH = TOUCH_TARGET.regular + SPACING.md;
 
 export function WatchScreen() {
-  const draft = useServiceState(useServices().anchorDraft.store, (state) => state.draft);
+  const isEditing = useServiceState(useServices().anchorDraft.store, ({ draft }) => draft !== null);
+  const chartProps = useDraftChartProps(useLiveScene());
+  const chartRef = useRef<ChartController>(null);
+  const [showHeatmap, setShowHeatmap] = useState(false);
+  const safeAreaTop = useSafeAreaInsets().top;
+  const header = useLayoutSize();
+  const footer = useLayoutSize();
+  const insets = {
+    top: safeAreaTop + (header.size?.height ?? 0),
+    right: isEditing ? 0 : RAIL_WIDTH,
+    bottom: footer.size?.height ?? 0,
+  };
+
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <View style={styles.fill}>
-        {draft ? <DraftNotices draft={draft} /> : <ReadinessNotice />}
-        <ReadinessButton />
+        <View style={StyleSheet.absoluteFill}>
+          <Chart
+            ref={chartRef}
+            insets={insets}
+            showHeatmap={showHeatmap && !isEditing}
+            onPress={() => Keyboard.dismiss()}
+            {...chartProps}
+          />
+        </View>
+        <ScrollView
+          alwaysBounceVertical={false}
+          onLayout={header.handleLayout}
+          style={[styles.header, { marginTop: safeAreaTop }]}
+          contentContainerStyle={styles.headerContent}
+        >
+          {isEditing ? (
+            <DraftNotices />
+          ) : (
+            <>
+              <WatchHeader />
+              <WatchNotices />
+              <ReadinessNotice />
+            </>
+          )}
+        </ScrollView>
+        <View style={styles.railArea}>
+          {isEditing ? (
+            <DraftRail chartRef={chartRef} />
+          ) : (
+            <WatchRail
+              chartRef={chartRef}
+              showHeatmap={showHeatmap}
+              onToggleHeatmap={() => setShowHeatmap(!showHeatmap)}
+            >
+              <ReadinessButton />
+            </WatchRail>
+          )}
+        </View>
+        <View onLayout={footer.handleLayout} style={styles.footer}>
+          {isEditing ? <AnchorSheet /> : <AnchorActions />}
+        </View>
       </View>
-      {draft ? <AnchorSheet /> : <AnchorActions />}
     </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  header: {
+    flexGrow: 0,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    maxHeight: '50%',
+  },
+  headerContent: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingTop: SPACING.sm },
+  railArea: {
+    flex: 1,
+    overflow: 'hidden',
+    paddingHorizontal: SPACING.md,
+    paddingTop: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  footer: { flexShrink: 1, pointerEvents: 'box-none' },
 });
