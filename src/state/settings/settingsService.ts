@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createDefaultSettings, settingsSchema, type Settings } from '@core/settings/settings';
+import { applySettingsPatch } from '@core/settings/applySettingsPatch';
+import { createDefaultSettings, type Settings } from '@core/settings/settings';
 import type { DocumentStore } from '@data/documentStore';
 import { settingsDocument } from '@data/settingsDocument';
 import type { Ports } from '@ports/ports';
@@ -21,7 +22,7 @@ export class SettingsService {
   }
 
   update(patch: Partial<Settings>): void {
-    const settings = settingsSchema.parse({ ...this.store.getState(), ...patch });
+    const settings = applySettingsPatch(this.store.getState(), patch);
     this.store.setState(settings);
     void this.documents.write(settingsDocument, settings);
   }

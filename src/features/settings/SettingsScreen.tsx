@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+
+import { useServices, useServiceState } from '@state/servicesContext';
+import { Notice } from '@ui/components/Notice';
+import { LinkRow } from '@ui/components/Row';
+import { Screen } from '@ui/components/Screen';
+import { Section } from '@ui/components/Section';
+
+import { AlertsSection } from './AlertsSection';
+import { AnchoringSection } from './AnchoringSection';
+import { BatterySection } from './BatterySection';
+import { DisplaySection } from './DisplaySection';
+import { GpsSection } from './GpsSection';
+import { SoundSection } from './SoundSection';
+
+export function SettingsScreen() {
+  const { storageHealth } = useServices();
+  const hasFailedWrites = useServiceState(storageHealth, (health) => health.hasFailedWrites);
+  return (
+    <Screen
+      isTab
+      title="Settings"
+      footer={
+        hasFailedWrites && (
+          <Notice message="Changes apply now but cannot be saved. Free some space on this phone." />
+        )
+      }
+    >
+      <Section>
+        <LinkRow
+          icon="clipboard-check-outline"
+          title="Ready for the night?"
+          description="Check this phone and test the alarm."
+          onPress={() => router.navigate('/readiness')}
+        />
+      </Section>
+      <DisplaySection />
+      <SoundSection />
+      <AlertsSection />
+      <GpsSection />
+      <BatterySection />
+      <AnchoringSection />
+    </Screen>
+  );
+}
