@@ -63,3 +63,15 @@ export function createAlarmAlerts(snapshot: WatchSnapshot, units: UnitSystem): A
     body: getAlarmBody(alarm, snapshot, units),
   }));
 }
+
+/** Silence and Acknowledge act on the sounding alerts, or on all of `alerts` when none sounds. */
+export function getActionTargetIds(alerts: Alert[]): string[] {
+  const soundingAlerts = alerts.filter((alert) => alert.phase === 'sounding');
+  return (soundingAlerts.length > 0 ? soundingAlerts : alerts).map((alert) => alert.id);
+}
+
+/** Time until the first snooze ends, or null when no alert is silenced. */
+export function getSnoozeRemainingMs(alerts: Alert[]): number | null {
+  const remainingTimesMs = alerts.flatMap((alert) => alert.snoozeRemainingMs ?? []);
+  return remainingTimesMs.length > 0 ? Math.max(0, Math.min(...remainingTimesMs)) : null;
+}

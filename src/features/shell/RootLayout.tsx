@@ -2,13 +2,17 @@ import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Portal } from 'react-native-paper';
 
-import { useServices } from '@state/servicesContext';
+import { useServices, useServiceState, useSettings } from '@state/servicesContext';
 import { FONT_ASSETS } from '@ui/fonts';
 
+import { AlarmOverlay } from '../alarm/AlarmOverlay';
+import { WelcomeScreen } from '../welcome/WelcomeScreen';
 import { AppThemeProvider } from './AppThemeProvider';
+import { renderScreenLayout, ScreenErrorBoundary } from './ScreenErrorBoundary';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -22,6 +26,28 @@ function useIsAppReady(): boolean {
   return isStateLoaded && (areFontsLoaded || fontError !== null);
 }
 
+/**
+ * Everything that an alarm covers, dialogs included. Welcome replaces the navigator instead of
+ * being a route, so a deep link that started the app opens once Welcome is complete.
+ */
+function AppScreens() {
+  const { hasCompletedWelcome } = useSettings();
+  const isCovered = useServiceState(useServices().outputs.store, ({ alerts }) => alerts.length > 0);
+  return (
+    <View aria-hidden={isCovered} collapsable={false} style={styles.screens}>
+      <ScreenErrorBoundary>
+        <Portal.Host>
+          {hasCompletedWelcome ? (
+            <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout} />
+          ) : (
+            <WelcomeScreen />
+          )}
+        </Portal.Host>
+      </ScreenErrorBoundary>
+    </View>
+  );
+}
+
 export function RootLayout() {
   const isReady = useIsAppReady();
   useEffect(() => {
@@ -32,10 +58,13 @@ export function RootLayout() {
   return (
     <GestureHandlerRootView>
       <AppThemeProvider>
-        <Portal.Host>
-          <Stack screenOptions={{ headerShown: false }} />
-        </Portal.Host>
+        <AppScreens />
+        <AlarmOverlay />
       </AppThemeProvider>
     </GestureHandlerRootView>
   );
 }
+
+const styles = StyleSheet.create({
+  screens: { flex: 1 },
+});

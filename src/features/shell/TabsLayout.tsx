@@ -6,6 +6,8 @@ import { Icon, type IconName } from '@ui/components/Icon';
 import { MAX_CONTENT_WIDTH, PRESSED_OPACITY, RADIUS, SPACING, TOUCH_TARGET } from '@ui/metrics';
 import { usePalette } from '@ui/theme';
 
+import { renderScreenLayout } from './ScreenErrorBoundary';
+
 const TABS: { routeName: string; label: string; icon: IconName }[] = [
   { routeName: 'index', label: 'Watch', icon: 'anchor' },
   { routeName: 'history', label: 'History', icon: 'history' },
@@ -50,7 +52,13 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 export function TabsLayout() {
-  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />;
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      screenLayout={renderScreenLayout}
+      tabBar={(props) => <TabBar {...props} />}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -48,4 +48,13 @@ export class ReadinessService {
     await runGuarded(`deviceChecks.resolveCheck(${check})`, () => deviceChecks.resolveCheck(check));
     await this.refreshResults();
   }
+
+  /** Resolves each failing check in order, and stops at the first that still fails. */
+  async resolveChecks(checks: readonly DeviceCheck[]): Promise<void> {
+    const isFailing = (check: DeviceCheck) => this.store.getState().results?.[check] !== true;
+    for (const check of checks) {
+      if (isFailing(check)) await this.resolveCheck(check);
+      if (isFailing(check)) return;
+    }
+  }
 }

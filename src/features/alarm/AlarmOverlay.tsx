@@ -1,0 +1,100 @@
+import { useEffect, useEffectEvent } from 'react';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Keyboard,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import type { SourcedAlert } from '@state/alarms/outputService';
+import { useServices, useServiceState } from '@state/servicesContext';
+import { usePalette } from '@ui/theme';
+
+import { useDisplayedWatch } from '../watch/useDisplayedWatch';
+import { AlarmActions } from './AlarmActions';
+import { AlarmBanner, AlarmStatusBar } from './AlarmBanner';
+import { AlarmDetails } from './AlarmDetails';
+import { useIsTapGuardActive } from './useIsTapGuardActive';
+
+/** Dismisses the keyboard, and consumes Android's back button while mounted. */
+function useExclusiveInput(): void {
+  useEffect(() => {
+    Keyboard.dismiss();
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
+    return () => subscription.remove();
+  }, []);
+}
+
+/** Announces once per ring, although `body` changes with every fix. */
+function useAlertAnnouncement({ id, ringCount, title, body }: SourcedAlert): void {
+  const announceAlert = useEffectEvent(() =>
+    AccessibilityInfo.announceForAccessibility(`${title}. ${body}`),
+  );
+  useEffect(() => announceAlert(), [id, ringCount]);
+}
+
+function AlarmScreen({
+  topAlert,
+  otherAlerts,
+}: {
+  topAlert: SourcedAlert;
+  otherAlerts: SourcedAlert[];
+}) {
+  const palette = usePalette();
+  const watch = useDisplayedWatch();
+  const alerts = [topAlert, ...otherAlerts];
+  const isTapGuardActive = useIsTapGuardActive(alerts);
+  const hasDetails = watch !== null || otherAlerts.length > 0;
+  useExclusiveInput();
+  useAlertAnnouncement(alerts.find((alert) => alert.phase === 'sounding') ?? topAlert);
+
+  return (
+    <View
+      role="alertdialog"
+      aria-modal
+      aria-label={topAlert.title}
+      style={[StyleSheet.absoluteFill, { backgroundColor: palette.background }]}
+    >
+      <AlarmStatusBar alert={topAlert} />
+      <SafeAreaView
+        edges={['left', 'right']}
+        style={[styles.fill, isTapGuardActive && styles.guarded]}
+      >
+        <ScrollView tabIndex={0} contentContainerStyle={styles.scrollContent}>
+          <AlarmBanner alert={topAlert} isExpanded={!hasDetails} />
+          {hasDetails && (
+            <AlarmDetails topAlert={topAlert} otherAlerts={otherAlerts} watch={watch} />
+          )}
+        </ScrollView>
+        <SafeAreaView
+          edges={['bottom']}
+          style={[
+            styles.footer,
+            { backgroundColor: palette.surface, borderColor: palette.divider },
+          ]}
+        >
+          <AlarmActions alerts={alerts} />
+        </SafeAreaView>
+      </SafeAreaView>
+    </View>
+  );
+}
+
+/** Covers the whole app while any alert awaits acknowledgement. */
+export function AlarmOverlay() {
+  const { outputs } = useServices();
+  const [topAlert, ...otherAlerts] = useServiceState(outputs.store, (state) => state.alerts);
+  return topAlert ? <AlarmScreen topAlert={topAlert} otherAlerts={otherAlerts} /> : null;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  guarded: { pointerEvents: 'none' },
+  scrollContent: { flexGrow: 1 },
+  footer: { borderTopWidth: 1 },
+});

@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { createWatchBoat } from '@core/chart/watchBoat';
+import { getStaleTimeoutMs } from '@core/settings/settings';
+import type { WatchSnapshot } from '@core/watch/watchSnapshot';
+import { useServices, useServiceState, useSettings } from '@state/servicesContext';
+import { RADIUS, SPACING } from '@ui/metrics';
+import { usePalette } from '@ui/theme';
+
+import { MiniChart } from '../chart/MiniChart';
+
+const PLOT_DURATION_MS = 30 * 60_000;
+
+/** The recent track, whose shape tells a swing from a drag. */
+export function AlarmPlot({ watch }: { watch: WatchSnapshot }) {
+  const palette = usePalette();
+  const fixes = useServiceState(useServices().liveTrack.store, (state) => state.fixes);
+  const scene = {
+    setup: watch.setup,
+    boat: createWatchBoat(watch, getStaleTimeoutMs(useSettings())),
+    track: fixes.filter((fix) => fix.t >= watch.nowMs - PLOT_DURATION_MS),
+    nowMs: watch.nowMs,
+  };
+  return (
+    <View style={[styles.plot, { borderColor: palette.divider }]}>
+      <MiniChart
+        scene={scene}
+        label="Track of the last half hour"
+        style={StyleSheet.absoluteFill}
+      />
+      <Text
+        aria-hidden
+        variant="labelMedium"
+        maxFontSizeMultiplier={1.3}
+        style={[styles.caption, { color: palette.textMuted }]}
+      >
+        Last 30 min
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  plot: {
+    flexGrow: 1,
+    minHeight: 180,
+    borderWidth: 1,
+    borderRadius: RADIUS.card,
+    overflow: 'hidden',
+  },
+  caption: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+});
