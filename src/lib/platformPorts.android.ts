@@ -1,0 +1,29 @@
+import type { AppLifecycle } from '@ports/time';
+
+import { createAndroidAlarmNotifier, createAndroidWatchdog } from './android/alarmNotifications';
+import { ensureReminderChannel } from './android/channels';
+import { createAndroidClock } from './android/clock';
+import { androidDeviceChecks } from './android/deviceChecks';
+import { AndroidLocationSource } from './android/locationSource';
+import { registerNotificationEvents } from './android/notificationEvents';
+import { createAndroidTicker } from './android/ticker';
+import { setStreamVolumes } from './android/volume';
+import { createAudioSiren } from './audio/audioSiren';
+import { createReminders } from './notifications/reminders';
+import type { PlatformPorts } from './platformPorts';
+
+export function createPlatformPorts(lifecycle: AppLifecycle): PlatformPorts {
+  const clock = createAndroidClock();
+  const { subscribeToActions, subscribeToDeliveries } = registerNotificationEvents();
+  const ticker = createAndroidTicker(clock, subscribeToDeliveries);
+  return {
+    clock,
+    ticker,
+    location: new AndroidLocationSource({ clock, ticker, lifecycle }),
+    siren: createAudioSiren({ setSystemVolume: setStreamVolumes }),
+    alarmNotifier: createAndroidAlarmNotifier(clock, subscribeToActions),
+    watchdog: createAndroidWatchdog(lifecycle),
+    reminders: createReminders(ensureReminderChannel),
+    deviceChecks: androidDeviceChecks,
+  };
+}

@@ -1,0 +1,31 @@
+// Loading this module selects an audio category that obeys the mute switch, so it must be loaded
+// at startup, before the siren sets its own.
+import { setVolume } from 'react-native-volume-manager';
+
+import type { AppLifecycle, Clock } from '@ports/time';
+
+import { createAudioSiren } from './audio/audioSiren';
+import { createIosAlarmNotifier, createIosWatchdog } from './ios/alarmNotifications';
+import { trackCriticalAlertPermission } from './ios/criticalAlerts';
+import { iosDeviceChecks } from './ios/deviceChecks';
+import { createIosLocationSource } from './ios/locationSource';
+import { createIosTicker } from './ios/ticker';
+import { createReminders } from './notifications/reminders';
+import type { PlatformPorts } from './platformPorts';
+
+export function createPlatformPorts(lifecycle: AppLifecycle): PlatformPorts {
+  const clock: Clock = {
+    read: () => ({ wallMs: Date.now(), monotonicMs: Math.round(performance.now()) }),
+  };
+  const criticalAlerts = trackCriticalAlertPermission(lifecycle);
+  return {
+    clock,
+    ticker: createIosTicker(),
+    location: createIosLocationSource(),
+    siren: createAudioSiren({ setSystemVolume: setVolume }),
+    alarmNotifier: createIosAlarmNotifier(clock, criticalAlerts),
+    watchdog: createIosWatchdog(lifecycle, criticalAlerts),
+    reminders: createReminders(),
+    deviceChecks: iosDeviceChecks,
+  };
+}
