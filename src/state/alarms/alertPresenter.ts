@@ -3,23 +3,33 @@ import { runGuarded } from '@core/runtime/runGuarded';
 import type { Settings } from '@core/settings/settings';
 import type { Ports } from '@ports/ports';
 
+import { RetriedCall } from '../device/retriedCall';
+
+const STOP_RETRY_INTERVAL_MS = 1000;
+
 /** Drives the siren, the vibration and the lock-screen notification. */
 export class AlertPresenter {
-  /** Initially true, to dismiss a notification left by an earlier process. */
-  private needsStop = true;
+  /** Initially due, to dismiss a notification left by an earlier process. */
+  private readonly stopCalls: Record<'siren' | 'vibrator' | 'notifier', RetriedCall>;
 
-  constructor(private readonly ports: Ports) {}
+  constructor(private readonly ports: Ports) {
+    this.stopCalls = {
+      siren: new RetriedCall('siren.stop', ports.clock, STOP_RETRY_INTERVAL_MS),
+      vibrator: new RetriedCall('vibrator.stop', ports.clock, STOP_RETRY_INTERVAL_MS),
+      notifier: new RetriedCall('alarmNotifier.dismiss', ports.clock, STOP_RETRY_INTERVAL_MS),
+    };
+  }
 
   /** `alerts` must be in descending priority. */
   update(alerts: Alert[], settings: Settings): void {
     const soundingAlerts = alerts.filter((alert) => alert.phase === 'sounding');
     const [topAlert] = soundingAlerts;
     if (!topAlert) {
-      if (this.needsStop) void this.stopOutputs();
+      this.stopOutputs();
       return;
     }
 
-    this.needsStop = true;
+    for (const stopCall of Object.values(this.stopCalls)) stopCall.invalidate();
     const { siren, vibrator, alarmNotifier } = this.ports;
     const { volume, vibrate } = settings;
     const sound = getAlertSound(topAlert.kind, settings);
@@ -30,14 +40,10 @@ export class AlertPresenter {
     void runGuarded('alarmNotifier.show', () => alarmNotifier.show(notification, alarmIds));
   }
 
-  private async stopOutputs(): Promise<void> {
+  private stopOutputs(): void {
     const { siren, vibrator, alarmNotifier } = this.ports;
-    this.needsStop = false;
-    const results = await Promise.all([
-      runGuarded('siren.stop', () => siren.stop()),
-      runGuarded('vibrator.stop', () => vibrator.stop()),
-      runGuarded('alarmNotifier.dismiss', () => alarmNotifier.dismiss()),
-    ]);
-    if (results.includes(false)) this.needsStop = true;
+    this.stopCalls.siren.runIfDue(() => siren.stop());
+    this.stopCalls.vibrator.runIfDue(() => vibrator.stop());
+    this.stopCalls.notifier.runIfDue(() => alarmNotifier.dismiss());
   }
 }

@@ -26,6 +26,11 @@ export interface OutputRequest {
   watchdogDelayMs: number | null;
 }
 
+interface TimedRequest extends OutputRequest {
+  /** Monotonic time, from which `watchdogDelayMs` counts. */
+  requestedAt: number;
+}
+
 export interface SourcedAlert extends Alert {
   source: OutputSource;
 }
@@ -34,12 +39,17 @@ export interface SourcedAlert extends Alert {
 export class OutputService {
   /** Alerts that await acknowledgement, in descending priority. */
   readonly store = createStore<{ alerts: SourcedAlert[] }>(() => ({ alerts: [] }));
-  private readonly requests: Partial<Record<OutputSource, OutputRequest | null>> = {};
+  private readonly requests: Partial<Record<OutputSource, TimedRequest | null>> = {};
   private readonly presenter: AlertPresenter;
   private readonly watchdog: WatchdogScheduler;
   private readonly background: BackgroundExecution;
   private preparedSound: SoundOptions | null = null;
   private isStarted = false;
+  /**
+   * A process that starts in the background and finds nothing to resume leaves the previous one's
+   * notifications alone: the watch may have been running without ever being saved.
+   */
+  private ownsNotifications = false;
 
   constructor(
     private readonly ports: Ports,
@@ -63,26 +73,42 @@ export class OutputService {
 
   /** A source calls this after each input event. Null withdraws its request. */
   setRequest(source: OutputSource, request: OutputRequest | null): void {
-    this.requests[source] = request;
+    this.requests[source] = request && {
+      ...request,
+      requestedAt: this.ports.clock.read().monotonicMs,
+    };
     if (this.isStarted) this.applyRequests();
   }
 
   private applyRequests(): void {
     const settings = this.settings.store.getState();
     const alerts = this.collectAlerts();
-    this.presenter.update(alerts, settings);
-
     const requests = OUTPUT_SOURCES.flatMap((source) => this.requests[source] ?? []);
-    const delaysMs = requests.flatMap((request) => request.watchdogDelayMs ?? []);
-    if (delaysMs.length > 0) void this.watchdog.postpone(Math.min(...delaysMs), settings);
-    else void this.watchdog.cancel();
+    const { isForeground } = this.inputs.store.getState();
+
+    this.ownsNotifications ||= isForeground || requests.length > 0;
+    if (this.ownsNotifications) {
+      this.presenter.update(alerts, settings);
+      this.updateWatchdog(requests);
+    }
 
     const location = requests.find((request) => request.location)?.location ?? null;
-    this.background.update(location, this.inputs.store.getState().isForeground);
+    // Location cannot restart in the background, so it runs on while the stored watch is unread.
+    const isWatchUnread = this.requests.watch === undefined;
+    if (location || !isWatchUnread) this.background.update(location, isForeground);
     this.prepareSiren(location && { sound: settings.sound, volume: settings.volume });
 
     const hadAlerts = this.store.getState().alerts.length > 0;
     if (hadAlerts || alerts.length > 0) this.store.setState({ alerts });
+  }
+
+  /** Each source has its own deadline, so one that has stalled is not covered by the others. */
+  private updateWatchdog(requests: TimedRequest[]): void {
+    const deadlines = requests.flatMap(({ requestedAt, watchdogDelayMs }) =>
+      watchdogDelayMs === null ? [] : [requestedAt + watchdogDelayMs],
+    );
+    if (deadlines.length === 0) this.watchdog.cancel();
+    else this.watchdog.setDeadline(Math.min(...deadlines), this.settings.store.getState());
   }
 
   private collectAlerts(): SourcedAlert[] {

@@ -1,8 +1,10 @@
-import { runGuarded } from '@core/runtime/runGuarded';
-import { Throttle } from '@core/runtime/throttle';
 import type { Settings } from '@core/settings/settings';
 import type { Ports } from '@ports/ports';
 
+import { RetriedCall } from '../device/retriedCall';
+
+const RETRY_INTERVAL_MS = 2000;
+/** The notification is rescheduled once its deadline has moved this much later. */
 const RESCHEDULE_INTERVAL_MS = 10_000;
 /** A deadline that moves earlier by less than this is clock jitter, not a new deadline. */
 const DEADLINE_TOLERANCE_MS = 1000;
@@ -14,33 +16,36 @@ const WATCHDOG_TEXT = {
 
 /** Keeps postponing the system-scheduled alarm for as long as the app runs. */
 export class WatchdogScheduler {
-  /** `unknown` covers a notification left by an earlier process and a failed cancellation. */
-  private status: 'unknown' | 'scheduled' | 'cancelled' = 'unknown';
   /** Wall time, because Android triggers on the wall clock and follows a change to it. */
-  private deadlineWallMs = 0;
-  private readonly throttle = new Throttle(RESCHEDULE_INTERVAL_MS);
+  private scheduledWallMs = -Infinity;
+  private readonly scheduleCall: RetriedCall;
+  /** Initially due, to cancel a notification left by an earlier process. */
+  private readonly cancelCall: RetriedCall;
 
-  constructor(private readonly ports: Ports) {}
-
-  async postpone(delayMs: number, { sound, volume, vibrate }: Settings): Promise<void> {
-    const { wallMs, monotonicMs } = this.ports.clock.read();
-    const shiftMs = wallMs + delayMs - this.deadlineWallMs;
-    const hasDeadlineJumped = shiftMs < -DEADLINE_TOLERANCE_MS || shiftMs > RESCHEDULE_INTERVAL_MS;
-    if (this.status !== 'scheduled' || hasDeadlineJumped) this.throttle.reset();
-    if (!this.throttle.tryAcquire(monotonicMs)) return;
-
-    this.status = 'scheduled';
-    this.deadlineWallMs = wallMs + delayMs;
-    const isScheduled = await runGuarded('watchdog.schedule', () =>
-      this.ports.watchdog.schedule({ ...WATCHDOG_TEXT, sound, volume, vibrate }, delayMs),
-    );
-    if (!isScheduled) this.throttle.reset();
+  constructor(private readonly ports: Ports) {
+    this.scheduleCall = new RetriedCall('watchdog.schedule', ports.clock, RETRY_INTERVAL_MS);
+    this.cancelCall = new RetriedCall('watchdog.cancel', ports.clock, RETRY_INTERVAL_MS);
   }
 
-  async cancel(): Promise<void> {
-    if (this.status === 'cancelled') return;
-    this.status = 'cancelled';
-    const isCancelled = await runGuarded('watchdog.cancel', () => this.ports.watchdog.cancel());
-    if (!isCancelled) this.status = 'unknown';
+  /** `deadlineMs` is in monotonic time. One that has passed leaves the notification to ring. */
+  setDeadline(deadlineMs: number, { sound, volume, vibrate }: Settings): void {
+    const { wallMs, monotonicMs } = this.ports.clock.read();
+    const delayMs = deadlineMs - monotonicMs;
+    if (delayMs <= 0) return;
+
+    const shiftMs = wallMs + delayMs - this.scheduledWallMs;
+    if (shiftMs < -DEADLINE_TOLERANCE_MS || shiftMs >= RESCHEDULE_INTERVAL_MS) {
+      this.scheduleCall.invalidate();
+    }
+    this.cancelCall.invalidate();
+    this.scheduleCall.runIfDue(() => {
+      this.scheduledWallMs = wallMs + delayMs;
+      return this.ports.watchdog.schedule({ ...WATCHDOG_TEXT, sound, volume, vibrate }, delayMs);
+    });
+  }
+
+  cancel(): void {
+    this.scheduledWallMs = -Infinity;
+    this.cancelCall.runIfDue(() => this.ports.watchdog.cancel());
   }
 }

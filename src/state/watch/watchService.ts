@@ -18,6 +18,7 @@ import type { OutputService } from '../alarms/outputService';
 import type { DeviceInputs } from '../device/deviceInputs';
 import type { PositionService } from '../device/positionService';
 import type { SettingsService } from '../settings/settingsService';
+import { expireUndatedState } from './expireUndatedState';
 
 interface Dependencies {
   ports: Ports;
@@ -68,8 +69,12 @@ export class WatchService {
     const { documents, ports } = this.dependencies;
     const storedState = await documents.read(watchDocument);
     if (!storedState || this.store.getState().state) return;
-    const state = { ...storedState, settings: this.getWatchSettings() };
-    const next = reduceWatch(state, { type: 'restart' }, ports.clock.read());
+    const reading = ports.clock.read();
+    const state = expireUndatedState(
+      { ...storedState, settings: this.getWatchSettings() },
+      reading,
+    );
+    const next = reduceWatch(state, { type: 'restart' }, reading);
     this.commitTransition({ previous: null, next });
   }
 
