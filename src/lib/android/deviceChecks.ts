@@ -22,9 +22,10 @@ import { readLowestStreamVolume, setStreamVolumes } from './volume';
 const INTERRUPTION_FILTER_ALL = 1;
 
 async function readNotificationChecks(): Promise<DeviceCheckResults> {
-  const { granted, android } = await getPermissionsAsync();
+  // Unlike `granted`, `status` also reflects the app's main notification switch.
+  const { status, android } = await getPermissionsAsync();
   const filter = android?.interruptionFilter ?? INTERRUPTION_FILTER_ALL;
-  return { notifications: granted, doNotDisturb: filter <= INTERRUPTION_FILTER_ALL };
+  return { notifications: status === 'granted', doNotDisturb: filter <= INTERRUPTION_FILTER_ALL };
 }
 
 async function readAlarmChecks(): Promise<DeviceCheckResults> {

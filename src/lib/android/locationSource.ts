@@ -54,8 +54,8 @@ export class AndroidLocationSource implements LocationSource {
     this.feedActiveAt = -Infinity;
     if (request && request.mode !== 'preview') {
       this.backgroundRequest = request;
-      // Rejects in the background, where a task that is already registered continues unchanged.
-      await this.task.start(createTaskOptions(request));
+      // The service cannot start from the background. A registered task continues unchanged.
+      if (this.ports.lifecycle.isForeground()) await this.task.start(createTaskOptions(request));
       return;
     }
     this.backgroundRequest = null;
