@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { alarmSchema, type Alarm } from '../alarms/alarm';
 import { anchorSetupSchema } from '../anchor/anchorSetup';
+import { fixSchema } from '../watch/fix';
 import { gapSchema, type Gap, type WatchState } from '../watch/watchState';
 import { findGpsGap } from './sessionSummary';
 
@@ -13,7 +14,11 @@ const setupEventSchema = z.object({
 
 const alarmEventSchema = alarmSchema
   .pick({ id: true, kind: true, firedAt: true, ackAt: true, distanceM: true, boundary: true })
-  .extend({ type: z.literal('alarm') });
+  .extend({
+    type: z.literal('alarm'),
+    /** The last accepted fix at `firedAt`, which thinning may have left out of the track. */
+    fix: fixSchema.nullable(),
+  });
 
 export const sessionEventSchema = z.discriminatedUnion('type', [
   setupEventSchema,
@@ -35,7 +40,10 @@ function getAlarmEvents(previous: WatchState | null, next: WatchState): AlarmEve
   if (previous?.alarms === next.alarms) return [];
   return Object.values(next.alarms)
     .filter((alarm) => isAlarmEventDue(previous?.alarms[alarm.kind], alarm))
-    .map((alarm) => alarmEventSchema.parse({ ...alarm, type: 'alarm' }));
+    .map((alarm) => {
+      const fix = alarm.firedAt === next.clock.nowMs ? next.acceptedFix : null;
+      return alarmEventSchema.parse({ ...alarm, type: 'alarm', fix });
+    });
 }
 
 function getFinishedGaps(previous: WatchState | null, next: WatchState): Gap[] {

@@ -32,8 +32,9 @@ function mergeSetups(events: SetupEvent[]): SetupEvent[] {
 function mergeAlarms(events: AlarmEvent[]): AlarmEvent[] {
   const alarmsById = new Map<string, AlarmEvent>();
   for (const event of events) {
-    const earliestAckAt = alarmsById.get(event.id)?.ackAt ?? Infinity;
-    if ((event.ackAt ?? Infinity) <= earliestAckAt) alarmsById.set(event.id, event);
+    const other = alarmsById.get(event.id) ?? event;
+    const { ackAt } = (event.ackAt ?? Infinity) < (other.ackAt ?? Infinity) ? event : other;
+    alarmsById.set(event.id, { ...other, ackAt, fix: other.fix ?? event.fix });
   }
   return [...alarmsById.values()].sort((first, second) => first.firedAt - second.firedAt);
 }

@@ -6,10 +6,8 @@ export const MAX_OVERVIEW_FIX_COUNT = 4320;
 const FIXES_PER_BUCKET = 3;
 const ENDPOINT_COUNT = 2;
 
-type DistanceGetter = (fix: TrackFix) => number;
-
-function groupByTime(fixes: TrackFix[], bucketMs: number): TrackFix[][] {
-  const buckets: TrackFix[][] = [];
+function groupByTime<AnyFix extends TrackFix>(fixes: AnyFix[], bucketMs: number): AnyFix[][] {
+  const buckets: AnyFix[][] = [];
   let previousIndex: number | undefined;
   for (const fix of fixes) {
     const bucketIndex = Math.floor(fix.t / bucketMs);
@@ -21,7 +19,10 @@ function groupByTime(fixes: TrackFix[], bucketMs: number): TrackFix[][] {
 }
 
 /** The nearest and the furthest accepted fix, and the least accurate fix for the heatmap. */
-function selectExtremes(bucket: TrackFix[], getDistanceM: DistanceGetter) {
+function selectExtremes<AnyFix extends TrackFix>(
+  bucket: AnyFix[],
+  getDistanceM: (fix: AnyFix) => number,
+) {
   const acceptedFixes = bucket.filter((fix) => fix.isAccepted);
   const distancesM = acceptedFixes.map(getDistanceM);
   return [
@@ -35,11 +36,11 @@ function selectExtremes(bucket: TrackFix[], getDistanceM: DistanceGetter) {
  * Reduces `fixes` to at most `maxFixCount`, keeping both ends and the extremes of each time bucket.
  * Bucket lengths double, so buckets nest and downsampling a result again loses no peak.
  */
-export function downsampleTrack(
-  fixes: TrackFix[],
-  getDistanceM: DistanceGetter,
+export function downsampleTrack<AnyFix extends TrackFix>(
+  fixes: AnyFix[],
+  getDistanceM: (fix: AnyFix) => number,
   maxFixCount = MAX_OVERVIEW_FIX_COUNT,
-): TrackFix[] {
+): AnyFix[] {
   if (fixes.length <= maxFixCount) return fixes;
   let bucketMs = 4 * TRACK_INTERVAL_MS;
   let buckets = groupByTime(fixes, bucketMs);

@@ -15,7 +15,7 @@ const OVERVIEW_UPDATE_INTERVAL_MS = 4 * 60 * 60_000;
 /** Records this phone's watches, and reads, annotates, exports and deletes their sessions. */
 export class HistoryService {
   private readonly changes = new Emitter<string>();
-  /** Receives the id of each session that was saved, annotated or deleted. */
+  /** Receives the id of each session that was saved or annotated. */
   readonly subscribeToChanges = this.changes.subscribe;
   /** Receives the id of each deleted session, at least once. */
   readonly subscribeToDeletions: SessionRepository['subscribeToDeletions'];
@@ -61,9 +61,7 @@ export class HistoryService {
   /** Resolves to whether the session is gone. The running session is never deleted. */
   async deleteSession(sessionId: string): Promise<boolean> {
     if (this.isRunning(sessionId)) return false;
-    const isDeleted = await this.repository.deleteSession(sessionId).catch(() => false);
-    this.changes.emit(sessionId);
-    return isDeleted;
+    return this.repository.deleteSession(sessionId).catch(() => false);
   }
 
   private isRunning(sessionId: string): boolean {

@@ -30,10 +30,8 @@ export class SessionListService {
     private readonly repository: SessionRepository,
     history: HistoryService,
   ) {
-    history.subscribeToChanges(async (sessionId) => {
-      this.entryCache.delete(sessionId);
-      if (this.entryLimit > 0) await this.refreshEntries();
-    });
+    history.subscribeToChanges((sessionId) => this.invalidateEntry(sessionId));
+    history.subscribeToDeletions((sessionId) => this.invalidateEntry(sessionId));
   }
 
   loadFirstPage(): Promise<void> {
@@ -47,6 +45,11 @@ export class SessionListService {
     if (!hasNextPage) return;
     this.entryLimit = entries.length + PAGE_SIZE;
     await this.refreshEntries();
+  }
+
+  private async invalidateEntry(sessionId: string): Promise<void> {
+    this.entryCache.delete(sessionId);
+    if (this.entryLimit > 0) await this.refreshEntries();
   }
 
   private async refreshEntries(): Promise<void> {

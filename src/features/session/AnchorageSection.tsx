@@ -1,0 +1,43 @@
+import { memo } from 'react';
+
+import { getSwingCircle } from '@core/anchor/swingCircle';
+import type { SessionSummary } from '@core/session/sessionSummary';
+import { formatSessionDate } from '@core/session/sessionText';
+import { formatPosition } from '@core/units/angle';
+import { formatRadius } from '@core/units/length';
+import { useSettings } from '@state/servicesContext';
+import { Row } from '@ui/components/Row';
+import { Section } from '@ui/components/Section';
+
+/** The setup as it was last adjusted. */
+export const AnchorageSection = memo(function AnchorageSection({
+  summary,
+}: {
+  summary: SessionSummary;
+}) {
+  const { units } = useSettings();
+  const { anchor, depthM, rodeM, scopePreset, manualRadiusM } = summary.setup;
+  const { radiusM, bufferM, limitM } = getSwingCircle(summary.setup);
+  const formatLength = (lengthM: number) => formatRadius(lengthM, units);
+  const scope = scopePreset === null ? '' : `, scope ${scopePreset}:1`;
+  const radiusLabel = manualRadiusM === null ? 'Swing radius' : 'Manual radius';
+  return (
+    <Section title="Anchorage">
+      <Row
+        icon="anchor"
+        title={formatPosition(anchor)}
+        description={formatSessionDate(summary.startedAt)}
+      />
+      <Row
+        icon="link-variant"
+        title={`${formatLength(rodeM)} of rode`}
+        description={`Depth ${formatLength(depthM)}${scope}`}
+      />
+      <Row
+        icon="radius-outline"
+        title={`Alarm at ${formatLength(limitM)}`}
+        description={`${radiusLabel} ${formatLength(radiusM)}, buffer ${formatLength(bufferM)}`}
+      />
+    </Section>
+  );
+});

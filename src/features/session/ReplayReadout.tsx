@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import type { ReplayFrame } from '@core/session/sessionReplay';
+import type { SessionSummary } from '@core/session/sessionSummary';
+import { formatSessionTime } from '@core/session/sessionText';
+import { useSettings } from '@state/servicesContext';
+import { RoundButton } from '@ui/components/RoundButton';
+import { SPACING } from '@ui/metrics';
+import { usePalette } from '@ui/theme';
+
+import { describeFrame } from './describeFrame';
+
+interface ReplayReadoutProps {
+  summary: SessionSummary;
+  frame: ReplayFrame;
+  onStep: (stepCount: number) => void;
+}
+
+export function ReplayReadout({ summary, frame, onStep }: ReplayReadoutProps) {
+  const palette = usePalette();
+  const { reading, detail } = describeFrame(frame, useSettings().units);
+  const color = frame.isOutside && !frame.gap ? palette.alarm : palette.text;
+  return (
+    <View style={styles.readout}>
+      <RoundButton isPlain icon="chevron-left" label="Earlier" onPress={() => onStep(-1)} />
+      <View style={styles.texts}>
+        <Text variant="titleLarge" style={[styles.text, { color }]}>
+          {reading}
+        </Text>
+        <Text variant="bodyMedium" style={[styles.text, { color: palette.textMuted }]}>
+          {formatSessionTime(summary, frame.timeMs)} · {detail}
+        </Text>
+      </View>
+      <RoundButton isPlain icon="chevron-right" label="Later" onPress={() => onStep(1)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  readout: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.sm },
+  texts: { flex: 1 },
+  text: { textAlign: 'center' },
+});
