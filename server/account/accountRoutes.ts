@@ -1,0 +1,27 @@
+import type { Express } from 'express';
+
+import { authorizeAccount } from '../access/authorize';
+import { deleteBoat } from '../boats/boatQueries';
+import { changeBoat } from '../boats/boatTransaction';
+import type { ServerContext } from '../context';
+import { deleteUser, getAccount } from './accountQueries';
+
+export function addAccountRoutes(app: Express, context: ServerContext): void {
+  const { database } = context;
+
+  app.get('/account', async (request, response) => {
+    const { userId, deviceId } = await authorizeAccount(context, request, 'free');
+    response.json(await getAccount(database, userId, deviceId));
+  });
+
+  app.delete('/account', async (request, response) => {
+    const { userId, ownedBoatId } = await authorizeAccount(context, request, 'free');
+    if (ownedBoatId) {
+      await changeBoat(database, ownedBoatId, (transaction) =>
+        deleteBoat(transaction, ownedBoatId),
+      );
+    }
+    await deleteUser(database, userId);
+    response.sendStatus(204);
+  });
+}
