@@ -1,0 +1,37 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+import { text as readText } from 'node:stream/consumers';
+
+const PROJECT_DIRECTORY = path.join(__dirname, '..', '..', '..');
+
+/** Runs the release entry in a child process. Rejects with its stderr if it does not start. */
+export async function startServerProcess(settings: Record<string, string>) {
+  const child = spawn(process.execPath, ['--import', 'tsx', 'server/main.ts'], {
+    cwd: PROJECT_DIRECTORY,
+    env: { NODE_ENV: 'production', ...settings },
+  });
+  const exitCode = once(child, 'exit').then(([code]) => code as number | null);
+  const errorOutput = readText(child.stderr);
+
+  const port = await new Promise<number>((resolve, reject) => {
+    createInterface(child.stdout).on('line', (line) => {
+      const entry = JSON.parse(line);
+      if (entry.msg === 'Server listening') resolve(entry.port);
+    });
+    void exitCode.then(async (code) =>
+      reject(new Error(`Exit code ${code}: ${await errorOutput}`)),
+    );
+  });
+
+  return {
+    url: `http://127.0.0.1:${port}`,
+    pid: child.pid,
+    /** Resolves to the exit code. */
+    stop(signal: NodeJS.Signals = 'SIGTERM') {
+      child.kill(signal);
+      return exitCode;
+    },
+  };
+}
