@@ -13,6 +13,8 @@ import {
 import { setupValuesSchema, type AnchorSetup, type SetupValues } from './anchorSetup';
 
 const UNARMED_REMINDER_DELAY_MS = 5 * 60_000;
+/** A boat at one knot moves 5 m in this time. */
+const MAX_DROP_FIX_AGE_MS = 10_000;
 
 export const anchorDraftSchema = z.object({
   /** `drop` precedes a watch. `adjustment` is an unconfirmed change to the running watch. */
@@ -21,8 +23,10 @@ export const anchorDraftSchema = z.object({
   createdAt: z.number(),
   /** Null after a drop without a GPS fix. */
   anchor: positionSchema.nullable(),
-  /** The fix that positioned the anchor. Null once the user has positioned it. */
-  sourceFix: z.object({ accuracyM: z.number(), isLate: z.boolean() }).nullable(),
+  /** The fix that positioned the anchor, timed against the drop. Null once the user has moved it. */
+  sourceFix: z
+    .object({ accuracyM: z.number(), timing: z.enum(['early', 'current', 'late']) })
+    .nullable(),
   form: anchorFormSchema,
   /** The last valid content of `form`, which the chart draws while a field has an error. */
   values: setupValuesSchema,
@@ -32,12 +36,19 @@ export const anchorDraftSchema = z.object({
 /** A setup that is being edited. It has no effect on the watch until it is confirmed. */
 export type AnchorDraft = z.infer<typeof anchorDraftSchema>;
 
-export function createDropDraft(values: SetupValues, fix: Fix | null, nowMs: number): AnchorDraft {
+export function createDropDraft(
+  values: SetupValues,
+  fix: (Fix & { ageMs: number }) | null,
+  nowMs: number,
+): AnchorDraft {
   return {
     kind: 'drop',
     createdAt: nowMs,
     anchor: fix && { lat: fix.lat, lon: fix.lon },
-    sourceFix: fix && { accuracyM: fix.accuracyM, isLate: false },
+    sourceFix: fix && {
+      accuracyM: fix.accuracyM,
+      timing: fix.ageMs > MAX_DROP_FIX_AGE_MS ? 'early' : 'current',
+    },
     form: createAnchorForm(values),
     values,
     isEdited: false,
@@ -51,7 +62,7 @@ export function createAdjustmentDraft(setup: AnchorSetup, nowMs: number): Anchor
 
 /** Positions a drop that had no fix at the first fix that arrives. */
 export function applyLateFix(draft: AnchorDraft, { lat, lon, accuracyM }: Fix): AnchorDraft {
-  return { ...draft, anchor: { lat, lon }, sourceFix: { accuracyM, isLate: true } };
+  return { ...draft, anchor: { lat, lon }, sourceFix: { accuracyM, timing: 'late' } };
 }
 
 export function moveDraftAnchor(draft: AnchorDraft, { lat, lon }: Position): AnchorDraft {

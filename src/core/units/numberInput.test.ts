@@ -18,13 +18,13 @@ describe('parseNumber', () => {
   test.each([
     ['', 'Enter a number.'],
     ['  ', 'Enter a number.'],
-    ['-3', 'This can’t be negative.'],
-    ['1,200', 'Leave out the comma, or use fewer decimals.'],
-    ['4.5.1', 'Use figures only, such as 4.5.'],
-    ['4 5', 'Use figures only, such as 4.5.'],
-    ['1e3', 'Use figures only, such as 4.5.'],
-    ['0x10', 'Use figures only, such as 4.5.'],
-    ['Infinity', 'Use figures only, such as 4.5.'],
+    ['-3', 'Can’t be negative.'],
+    ['1,200', 'Too many decimals.'],
+    ['4.5.1', 'Use figures only.'],
+    ['4 5', 'Use figures only.'],
+    ['1e3', 'Use figures only.'],
+    ['0x10', 'Use figures only.'],
+    ['Infinity', 'Use figures only.'],
   ])('rejects %j', (text, error) => {
     expect(parseNumber(text)).toEqual({ error });
   });

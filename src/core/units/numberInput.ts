@@ -11,11 +11,11 @@ export function parseNumber(text: string): ParseResult<number> {
   const trimmedText = text.trim();
   if (trimmedText === '') return { error: 'Enter a number.' };
   if (AMBIGUOUS_COMMA_PATTERN.test(trimmedText)) {
-    return { error: 'Leave out the comma, or use fewer decimals.' };
+    return { error: 'Too many decimals.' };
   }
   const decimalText = trimmedText.replace(',', '.');
-  if (!DECIMAL_PATTERN.test(decimalText)) return { error: 'Use figures only, such as 4.5.' };
-  if (decimalText.startsWith('-')) return { error: 'This can’t be negative.' };
+  if (!DECIMAL_PATTERN.test(decimalText)) return { error: 'Use figures only.' };
+  if (decimalText.startsWith('-')) return { error: 'Can’t be negative.' };
   return { value: Number(decimalText) };
 }
 

@@ -7,6 +7,7 @@ import { formatBearing } from '@core/units/angle';
 import { useServices } from '@state/servicesContext';
 import { ActionButton } from '@ui/components/ActionButton';
 import { NumberField } from '@ui/components/NumberField';
+import { ScrollIntoView } from '@ui/components/Sheet';
 
 import { formStyles } from './formStyles';
 import { Hint } from './Hint';
@@ -41,8 +42,8 @@ function CompassButton({ onSelect }: { onSelect: (headingDeg: number) => void })
         onPress={() => onSelect(headingDeg)}
       />
       <Hint>
-        Stand at the bow, clear of steel, and point the top of the phone along the chain. The
-        distance starts as the reach of your rode.
+        Measure from the boat to the anchor. For the compass, stand clear of steel and point the top
+        of the phone along the chain.
       </Hint>
     </>
   );
@@ -51,23 +52,25 @@ function CompassButton({ onSelect }: { onSelect: (headingDeg: number) => void })
 export function BearingFields({ placement, errors, onChange }: PlacementFieldsProps) {
   return (
     <>
-      <View style={formStyles.row}>
-        <NumberField
-          label="Bearing to anchor"
-          unit="°T"
-          value={placement.bearingText}
-          errorMessage={errors.bearing}
-          onChangeText={(bearingText) => onChange({ bearingText })}
-          style={formStyles.rowItem}
-        />
-        <LengthField
-          label="Distance"
-          input={placement.distance}
-          errorMessage={errors.distance}
-          onChangeInput={(distance) => onChange({ distance })}
-          style={formStyles.rowItem}
-        />
-      </View>
+      <ScrollIntoView>
+        <View style={formStyles.row}>
+          <NumberField
+            label="Bearing"
+            unit="°T"
+            value={placement.bearingText}
+            errorMessage={errors.bearing}
+            onChangeText={(bearingText) => onChange({ bearingText })}
+            style={formStyles.rowItem}
+          />
+          <LengthField
+            label="Distance"
+            input={placement.distance}
+            errorMessage={errors.distance}
+            onChangeInput={(distance) => onChange({ distance })}
+            style={formStyles.rowItem}
+          />
+        </View>
+      </ScrollIntoView>
       <CompassButton onSelect={(headingDeg) => onChange({ bearingText: String(headingDeg) })} />
     </>
   );

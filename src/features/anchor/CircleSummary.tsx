@@ -17,6 +17,7 @@ function formatDetailLines(values: SetupValues, units: UnitSystem): string[] {
     `Buffer ${formatRadius(bufferM, units)} · limit ${formatRadius(limitM, units)}`,
     `Rode ${formatRadius(values.rodeM, units)} · ${formatScope(getRollerScope(values))} at the roller`,
   ];
+  if (values.manualRadiusM !== null) lines.unshift('Set by hand');
   if (highWaterScope !== null) lines.push(`${formatScope(highWaterScope)} at high water`);
   return lines;
 }

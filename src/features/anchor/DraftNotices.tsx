@@ -1,6 +1,10 @@
+import { router } from 'expo-router';
+
 import { getPositionWarning } from '@core/anchor/positionWarning';
 import { useServices, useServiceState, useSettings } from '@state/servicesContext';
 import { Notice } from '@ui/components/Notice';
+
+const CHECK_GPS_ACTION = { label: 'Check GPS', onPress: () => router.navigate('/readiness') };
 
 /** Warnings about an open draft, shown above the chart. */
 export function DraftNotices() {
@@ -14,7 +18,13 @@ export function DraftNotices() {
       {isReminderDue && (
         <Notice icon="bell-off-outline" message="Nothing is watching the anchor. Tap Arm." />
       )}
-      {positionWarning !== null && <Notice icon="crosshairs-question" message={positionWarning} />}
+      {positionWarning !== null && (
+        <Notice
+          icon="crosshairs-question"
+          message={positionWarning}
+          action={draft?.anchor ? undefined : CHECK_GPS_ACTION}
+        />
+      )}
     </>
   );
 }

@@ -8,6 +8,7 @@ import { formatRadius } from '@core/units/length';
 import { useServices, useSettings } from '@state/servicesContext';
 import { Icon } from '@ui/components/Icon';
 import { Row } from '@ui/components/Row';
+import { ScrollIntoView } from '@ui/components/Sheet';
 import { SwitchRow } from '@ui/components/SwitchRow';
 import { usePalette } from '@ui/theme';
 
@@ -18,20 +19,24 @@ function OptionFields({ form }: { form: AnchorForm }) {
   const { anchorDraft } = useServices();
   return (
     <>
-      <View style={formStyles.group}>
-        <View style={formStyles.row}>
-          <DraftLengthField form={form} name="boatLengthM" style={formStyles.rowItem} />
-          <DraftLengthField form={form} name="bowHeightM" style={formStyles.rowItem} />
+      <ScrollIntoView>
+        <View style={formStyles.group}>
+          <View style={formStyles.row}>
+            <DraftLengthField form={form} name="boatLengthM" style={formStyles.rowItem} />
+            <DraftLengthField form={form} name="bowHeightM" style={formStyles.rowItem} />
+          </View>
+          <DraftLengthField form={form} name="tideRiseM" placeholder="No tide" />
         </View>
-        <DraftLengthField form={form} name="tideRiseM" placeholder="No tide" />
-      </View>
+      </ScrollIntoView>
       <SwitchRow
         title="Manual radius"
         isOn={form.isRadiusManual}
         onChange={(isRadiusManual) => anchorDraft.updateForm({ isRadiusManual })}
       />
       {form.isRadiusManual && (
-        <DraftLengthField form={form} name="manualRadiusM" style={formStyles.group} />
+        <ScrollIntoView>
+          <DraftLengthField form={form} name="manualRadiusM" style={formStyles.group} />
+        </ScrollIntoView>
       )}
       <SwitchRow
         title="Manual buffer"
@@ -39,7 +44,9 @@ function OptionFields({ form }: { form: AnchorForm }) {
         onChange={(isBufferManual) => anchorDraft.updateForm({ isBufferManual })}
       />
       {form.isBufferManual && (
-        <DraftLengthField form={form} name="manualBufferM" style={formStyles.group} />
+        <ScrollIntoView>
+          <DraftLengthField form={form} name="manualBufferM" style={formStyles.group} />
+        </ScrollIntoView>
       )}
     </>
   );
@@ -61,7 +68,7 @@ export function MoreOptions({ draft }: { draft: AnchorDraft }) {
         <Row
           icon="tune-variant"
           title="More options"
-          description={`${formatRadius(draft.values.boatLengthM, units)} boat, tide, radius, buffer`}
+          description={`Boat (${formatRadius(draft.values.boatLengthM, units)}), tide, radius, buffer`}
           trailing={
             <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color={palette.textMuted} />
           }

@@ -11,7 +11,7 @@ import { useServices, useSettings } from '@state/servicesContext';
 import { ActionButton } from '@ui/components/ActionButton';
 import { ChoiceGroup, type Choice } from '@ui/components/ChoiceGroup';
 import { Notice } from '@ui/components/Notice';
-import { Sheet } from '@ui/components/Sheet';
+import { ScrollIntoView, Sheet } from '@ui/components/Sheet';
 
 import { BearingFields } from './BearingFields';
 import { CoordinatesField } from './CoordinatesField';
@@ -72,7 +72,11 @@ export function PlacementSheet({ placement }: { placement: PlacementForm }) {
           value={placement.method}
           onChange={(method) => updatePlacement({ method })}
         />
-        {errors.method !== undefined && <Notice message={errors.method} />}
+        {errors.method !== undefined && (
+          <ScrollIntoView>
+            <Notice message={errors.method} />
+          </ScrollIntoView>
+        )}
         <MethodFields placement={placement} errors={errors} onChange={updatePlacement} />
       </View>
     </Sheet>

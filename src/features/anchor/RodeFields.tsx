@@ -5,6 +5,7 @@ import type { AnchorForm } from '@core/anchor/anchorForm';
 import { SCOPE_PRESETS, type ScopePreset } from '@core/anchor/anchorSetup';
 import { useServices } from '@state/servicesContext';
 import { ChoiceGroup, type Choice } from '@ui/components/ChoiceGroup';
+import { ScrollIntoView } from '@ui/components/Sheet';
 import { SPACING } from '@ui/metrics';
 import { usePalette } from '@ui/theme';
 
@@ -43,7 +44,11 @@ export function RodeFields({ form }: { form: AnchorForm }) {
           />
         </View>
       </View>
-      {form.scopePreset === null && <DraftLengthField form={form} name="rodeM" />}
+      {form.scopePreset === null && (
+        <ScrollIntoView>
+          <DraftLengthField form={form} name="rodeM" />
+        </ScrollIntoView>
+      )}
     </View>
   );
 }

@@ -93,6 +93,16 @@ describe('a drop', () => {
     expect(getWarning(app)).toContain('GPS came after the drop');
   });
 
+  test('with a fix older than ten seconds has a warning', async () => {
+    const app = await startTestApp();
+    await app.sendFix(0);
+    await app.advanceTime(11);
+
+    app.services.anchorDraft.dropAnchor();
+
+    expect(getWarning(app)).toContain('GPS stopped before the drop');
+  });
+
   test('with a poor fix loses its warning when the user moves the pin', async () => {
     const app = await startWithDrop({ accuracyM: 50 });
     expect(getWarning(app)).toContain('50 m out');

@@ -20,6 +20,7 @@ import {
 } from '@core/anchor/rememberedLengths';
 import { validateDraft } from '@core/anchor/validateDraft';
 import type { Position } from '@core/geo/position';
+import type { Fix } from '@core/watch/fix';
 import { anchorDraftDocument, rememberedLengthsDocument } from '@data/anchorDocuments';
 
 import type { CoreServices } from '../coreServices';
@@ -43,26 +44,28 @@ export class AnchorDraftService {
   readonly approach: ApproachRecorder;
   readonly reminder: UnarmedReminder;
   private rememberedLengths: RememberedLengths | null = null;
+  /** Monotonic milliseconds. */
+  private fixReceivedAt = 0;
 
   constructor(private readonly services: CoreServices) {
     this.approach = new ApproachRecorder(services);
     this.reminder = new UnarmedReminder(services);
     services.watch.subscribeToTransitions((transition) => this.handleWatchTransition(transition));
-    services.position.store.subscribe(({ fix }) => {
-      const { draft } = this.store.getState();
-      if (fix && draft && !draft.anchor) this.setDraft(applyLateFix(draft, fix));
-    });
+    services.position.store.subscribe(({ fix }) => fix && this.handleFix(fix));
     void this.loadDocuments();
   }
 
   /** Takes the position now, because the boat falls back while the form is being filled. */
   dropAnchor(): void {
-    const { position, settings } = this.services;
+    const { ports, position, settings } = this.services;
     if (this.store.getState().draft || this.isWatchRunning()) return;
     const { units, defaultScope } = settings.store.getState();
     const lengths = this.rememberedLengths ?? DEFAULT_LENGTHS[units];
     const values = createInitialValues(lengths, defaultScope);
-    this.openDrop(createDropDraft(values, position.store.getState().fix, this.getWallMs()));
+    const { fix } = position.store.getState();
+    const { wallMs, monotonicMs } = ports.clock.read();
+    const ageMs = monotonicMs - this.fixReceivedAt;
+    this.openDrop(createDropDraft(values, fix && { ...fix, ageMs }, wallMs));
   }
 
   startAdjustment(): void {
@@ -122,6 +125,12 @@ export class AnchorDraftService {
     if (!storedDraft || this.store.getState().draft) return;
     if (this.isWatchRunning()) this.clearStoredDrop();
     else this.openDrop(storedDraft);
+  }
+
+  private handleFix(fix: Fix): void {
+    this.fixReceivedAt = this.services.ports.clock.read().monotonicMs;
+    const { draft } = this.store.getState();
+    if (draft && !draft.anchor) this.setDraft(applyLateFix(draft, fix));
   }
 
   private handleWatchTransition({ previous, next }: WatchTransition): void {

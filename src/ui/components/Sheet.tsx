@@ -1,4 +1,12 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import {
   Keyboard,
   ScrollView,
@@ -6,6 +14,7 @@ import {
   TextInput,
   useWindowDimensions,
   View,
+  type ScrollViewProps,
 } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Divider, Text } from 'react-native-paper';
@@ -15,7 +24,7 @@ import { usePalette } from '../theme';
 import { RoundButton } from './RoundButton';
 
 /** Window height that the content leaves for the header, the footer and the view behind. */
-const RESERVED_HEIGHT = 440;
+const RESERVED_HEIGHT = 428;
 const MIN_CONTENT_HEIGHT = 120;
 const MAX_CONTENT_HEIGHT_RATIO = 0.35;
 const SWIPE_DISTANCE = 16;
@@ -30,20 +39,51 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** The keyboard can shrink the scroll view after the system has scrolled to the focused input. */
-function useScrollToFocusedInput() {
+type MeasurableView = Pick<View, 'measureLayout'>;
+
+const ScrollIntoViewContext = createContext<(view: MeasurableView | null) => void>(() => {});
+
+function useScrollIntoView() {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      if (!contentRef.current) return;
-      TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_, top) => {
-        scrollRef.current?.scrollTo({ y: Math.max(0, top - SPACING.xxl) });
-      });
+  const viewportRef = useRef({ top: 0, height: 0 });
+
+  const scrollIntoView = useCallback((view: MeasurableView | null) => {
+    if (!contentRef.current) return;
+    view?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+      const y = Math.min(top, top + height + SPACING.sm - viewportRef.current.height);
+      if (y > viewportRef.current.top) scrollRef.current?.scrollTo({ y });
     });
-    return () => subscription.remove();
   }, []);
-  return { scrollRef, contentRef };
+
+  // The keyboard can shrink the scroll view after the system has scrolled to the focused input.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollIntoView(TextInput.State.currentlyFocusedInput()),
+    );
+    return () => subscription.remove();
+  }, [scrollIntoView]);
+
+  const scrollProps: ScrollViewProps = {
+    onLayout: ({ nativeEvent }) => {
+      viewportRef.current.height = nativeEvent.layout.height;
+    },
+    onScroll: ({ nativeEvent }) => {
+      viewportRef.current.top = nativeEvent.contentOffset.y;
+    },
+  };
+  return { scrollRef, contentRef, scrollProps, scrollIntoView };
+}
+
+/** Scrolls the surrounding sheet to `children` when they appear or change size. */
+export function ScrollIntoView({ children }: { children: ReactNode }) {
+  const scrollIntoView = useContext(ScrollIntoViewContext);
+  const viewRef = useRef<View>(null);
+  return (
+    <View ref={viewRef} onLayout={() => scrollIntoView(viewRef.current)}>
+      {children}
+    </View>
+  );
 }
 
 /**
@@ -54,7 +94,7 @@ export function Sheet({ title, subtitle, closeLabel, onClose, footer, children }
   const palette = usePalette();
   const windowHeight = useWindowDimensions().height;
   const [isExpanded, setIsExpanded] = useState(true);
-  const { scrollRef, contentRef } = useScrollToFocusedInput();
+  const { scrollRef, contentRef, scrollProps, scrollIntoView } = useScrollIntoView();
   const maxHeight = Math.max(
     MIN_CONTENT_HEIGHT,
     Math.min(windowHeight - RESERVED_HEIGHT, windowHeight * MAX_CONTENT_HEIGHT_RATIO),
@@ -90,12 +130,13 @@ export function Sheet({ title, subtitle, closeLabel, onClose, footer, children }
       {isExpanded && (
         <ScrollView
           ref={scrollRef}
+          {...scrollProps}
           persistentScrollbar
           keyboardShouldPersistTaps="handled"
           style={[styles.scrollView, { maxHeight, borderColor: palette.divider }]}
         >
           <View ref={contentRef} collapsable={false}>
-            {children}
+            <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
           </View>
         </ScrollView>
       )}
