@@ -1,3 +1,6 @@
+import { getOffset } from '@core/geo/geodesy';
+
+import { SIMULATION_ORIGIN } from '../../../dev/simulation/origin';
 import { expect, type PhoneDriver } from './phoneDriver';
 
 /** Finds a field of the anchor sheet by its label, whatever its unit. */
@@ -51,4 +54,27 @@ export async function stopWatch(phone: PhoneDriver) {
 /** The running watch's state, or null while idle. */
 export function getWatchState(phone: PhoneDriver) {
   return phone.page.evaluate(() => window.ridingLight.services.watch.store.getState().state);
+}
+
+/** The header's state word: Idle, Starting, Armed, Alarm or Stale. */
+export function getWatchStatus(phone: PhoneDriver) {
+  return phone.page.getByTestId('watch-header').getByRole('status');
+}
+
+/** The armed anchor's offset in metres from the simulation origin. */
+export async function getAnchorOffset(phone: PhoneDriver) {
+  const { setup } = await getWatchState(phone);
+  return getOffset(SIMULATION_ORIGIN, setup.anchor);
+}
+
+/** Drags the pin of the open anchor sheet east by a multiple of the drawn swing radius. */
+export async function dragPinEast(phone: PhoneDriver, radiusRatio: number) {
+  const { page } = phone;
+  const pin = phone.getButton('Anchor pin');
+  await pin.hover();
+  const { x, y, width, height } = await pin.boundingBox();
+  const radius = Number(await page.getByTestId('chart-swing-circle').getAttribute('r'));
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 + radius * radiusRatio, y + height / 2, { steps: 8 });
+  await page.mouse.up();
 }
