@@ -4,7 +4,8 @@ import { getSwingCircle } from '@core/anchor/swingCircle';
 import type { SessionSummary } from '@core/session/sessionSummary';
 import { formatSessionDate } from '@core/session/sessionText';
 import { formatPosition } from '@core/units/angle';
-import { formatRadius } from '@core/units/length';
+import { formatRadius, getLengthUnit } from '@core/units/length';
+import { createLengthInput, formatLengthInput } from '@core/units/lengthInput';
 import { useSettings } from '@state/servicesContext';
 import { Row } from '@ui/components/Row';
 import { Section } from '@ui/components/Section';
@@ -19,6 +20,7 @@ export const AnchorageSection = memo(function AnchorageSection({
   const { anchor, depthM, rodeM, scopePreset, manualRadiusM } = summary.setup;
   const { radiusM, bufferM, limitM } = getSwingCircle(summary.setup);
   const formatLength = (lengthM: number) => formatRadius(lengthM, units);
+  const depth = `${formatLengthInput(createLengthInput(depthM), units)} ${getLengthUnit(units)}`;
   const scope = scopePreset === null ? '' : `, scope ${scopePreset}:1`;
   const radiusLabel = manualRadiusM === null ? 'Swing radius' : 'Manual radius';
   return (
@@ -31,7 +33,7 @@ export const AnchorageSection = memo(function AnchorageSection({
       <Row
         icon="link-variant"
         title={`${formatLength(rodeM)} of rode`}
-        description={`Depth ${formatLength(depthM)}${scope}`}
+        description={`Depth ${depth}${scope}`}
       />
       <Row
         icon="radius-outline"

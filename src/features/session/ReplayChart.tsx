@@ -4,11 +4,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ChartScene } from '@core/chart/scene';
 import { Chart, type ChartController } from '@features/chart/Chart';
 import { RoundButton } from '@ui/components/RoundButton';
-import { SPACING } from '@ui/metrics';
+import { SPACING, TOUCH_TARGET } from '@ui/metrics';
 
 /** Leaves room for the plot, so the boat stays in view while it is scrubbed. */
 const WINDOW_HEIGHT_RATIO = 0.42;
 const MIN_HEIGHT = 240;
+const RAIL_INSETS = { right: TOUCH_TARGET.regular };
 
 export function ReplayChart({ scene }: { scene: ChartScene }) {
   const chartRef = useRef<ChartController>(null);
@@ -16,7 +17,7 @@ export function ReplayChart({ scene }: { scene: ChartScene }) {
   const height = Math.max(MIN_HEIGHT, useWindowDimensions().height * WINDOW_HEIGHT_RATIO);
   return (
     <View style={{ height }}>
-      <Chart fitTrack ref={chartRef} scene={scene} showHeatmap={showHeatmap} />
+      <Chart fitTrack ref={chartRef} scene={scene} insets={RAIL_INSETS} showHeatmap={showHeatmap} />
       <View style={styles.rail}>
         <RoundButton
           icon="hexagon-multiple-outline"

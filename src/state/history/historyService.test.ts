@@ -2,6 +2,7 @@ import { getDestination } from '@core/geo/geodesy';
 import { getAnchorDistanceM } from '@core/session/sessionTimeline';
 
 import { ANCHOR, createSetup, START_TIME_MS } from '../../../test/support/fixtures';
+import { createGap, getTimeAt } from '../../../test/support/sessionFixtures';
 import { startTestApp } from '../../../test/support/testApp';
 
 let app;
@@ -14,7 +15,6 @@ beforeEach(async () => {
 });
 
 const readSession = () => app.services.history.readSession(sessionId);
-const getTimeAt = (elapsedS) => START_TIME_MS + elapsedS * 1000;
 
 async function holdPosition(distanceM, durationS) {
   for (let second = 0; second < durationS; second++) await app.sendFix(distanceM);
@@ -85,12 +85,6 @@ test('a restart is not logged as an adjustment', async () => {
 });
 
 describe('gaps', () => {
-  const createGap = (cause, fromS, toS) => ({
-    cause,
-    startedAt: getTimeAt(fromS),
-    endedAt: getTimeAt(toS),
-  });
-
   beforeEach(async () => {
     await app.sendFix(10);
   });
