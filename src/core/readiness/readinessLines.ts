@@ -126,13 +126,23 @@ export function getFailingLines(lines: ReadinessLine[]): ReadinessLine[] {
   return lines.filter((line) => line.problem !== null);
 }
 
+export function getPassingLines(lines: ReadinessLine[]): ReadinessLine[] {
+  return lines.filter((line) => line.problem === null);
+}
+
 export function isArmingBlocked(lines: ReadinessLine[]): boolean {
   return getFailingLines(lines).some((line) => line.id === 'location');
 }
 
-/** Excludes GPS quality and disabled alerts, for which the chart has its own displays. */
-export function getChartProblems(lines: ReadinessLine[]): ReadinessProblem[] {
-  return lines.flatMap(({ id, problem }) =>
-    id === 'gps' || id === 'alerts' ? [] : (problem ?? []),
-  );
+function isShownOnChart({ id, problem }: ReadinessLine, isWatching: boolean): boolean {
+  const isLocationUnavailable = id === 'location' || problem?.action?.target === 'locationServices';
+  // The chart has its own displays for GPS quality and disabled alerts.
+  return isLocationUnavailable || (isWatching && id !== 'gps' && id !== 'alerts');
+}
+
+/** While idle, these are only the problems that concern access to location. */
+export function getChartProblems(lines: ReadinessLine[], isWatching: boolean): ReadinessProblem[] {
+  return lines
+    .filter((line) => isShownOnChart(line, isWatching))
+    .flatMap((line) => line.problem ?? []);
 }

@@ -7,13 +7,10 @@ import {
   type ReadinessLine,
 } from '@core/readiness/readinessLines';
 import { ActionButton } from '@ui/components/ActionButton';
-import { Section } from '@ui/components/Section';
 import { RADIUS, SPACING } from '@ui/metrics';
 import { usePalette } from '@ui/theme';
 
-import { ReadinessLineRow } from './ReadinessLineRow';
-import { ReadinessSummary } from './ReadinessSummary';
-import { TestAlarmPanel } from './TestAlarmPanel';
+import { ReadinessChecklist } from './ReadinessChecklist';
 import { useReadinessLines } from './useReadinessLines';
 
 const TITLE = 'Ready for the night?';
@@ -41,13 +38,7 @@ export function ArmingGate({ initialLines, onArm, onCancel }: ArmingGateProps) {
             <Text role="heading" variant="titleLarge">
               {TITLE}
             </Text>
-            <ReadinessSummary lines={lines} />
-            <Section>
-              {listedLines.map((line) => (
-                <ReadinessLineRow key={line.id} line={line} />
-              ))}
-              {!isBlocked && <TestAlarmPanel />}
-            </Section>
+            <ReadinessChecklist lines={listedLines} />
           </ScrollView>
           <Divider />
           <View style={styles.footer}>

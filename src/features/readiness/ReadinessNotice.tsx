@@ -6,11 +6,11 @@ import { Notice } from '@ui/components/Notice';
 import { useDisplayedWatch } from '../watch/useDisplayedWatch';
 import { useReadinessLines } from './useReadinessLines';
 
-/** Names the first failing readiness line. Renders nothing without a watch or a failing line. */
+/** Names the first failing readiness line. Renders nothing when there is none. */
 export function ReadinessNotice() {
-  const watch = useDisplayedWatch();
-  const [problem, ...otherProblems] = getChartProblems(useReadinessLines() ?? []);
-  if (!watch || !problem) return null;
+  const isWatching = useDisplayedWatch() !== null;
+  const [problem, ...otherProblems] = getChartProblems(useReadinessLines() ?? [], isWatching);
+  if (!problem) return null;
 
   const suffix = otherProblems.length > 0 ? `, and ${otherProblems.length} more` : '';
   return (

@@ -44,7 +44,7 @@ export function PermissionsStep({ onFinish }: { onFinish: () => void }) {
   return (
     <WelcomePage footer={footer}>
       <Text role="heading" variant="headlineMedium" maxFontSizeMultiplier={1.5}>
-        What it needs to wake you
+        Before you anchor
       </Text>
       <Section>
         {permissions.map((permission) => (
