@@ -153,3 +153,25 @@ test('Silence and Acknowledge need no scrolling at 320×568', async ({ phone, pa
   await expect(phone.getButton('Silence 60 s')).toBeInViewport({ ratio: 1 });
   await expect(phone.getButton('Acknowledge')).toBeInViewport({ ratio: 1 });
 });
+
+test.describe('after a screen throws', () => {
+  test.beforeEach(async ({ phone, page }) => {
+    await page.evaluate(() => {
+      window.ridingLight.services.testAlarm.preview = undefined;
+    });
+    await phone.openTab('Settings');
+    await expect(page.getByText('This screen could not be shown')).toBeVisible();
+  });
+
+  test('the other tabs still work', async ({ phone }) => {
+    await phone.openTab('Watch');
+
+    await expect(phone.getButton('Stop watch')).toBeVisible();
+  });
+
+  test('a drag still opens the Alarm screen', async ({ phone }) => {
+    await dragBoat(phone);
+
+    await expect(getAlarm(phone, 'Anchor dragging')).toBeVisible();
+  });
+});

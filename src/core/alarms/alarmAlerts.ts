@@ -19,20 +19,33 @@ export function getAlarmTitle({ kind, boundary }: Pick<Alarm, 'kind' | 'boundary
   return ALARM_TITLES[kind];
 }
 
-function describeDistance({ fix, setup }: WatchSnapshot, units: UnitSystem): string {
+function isActiveGpsAlarm({ kind, isCauseActive }: Alarm): boolean {
+  return isCauseActive && (kind === 'stale' || kind === 'gps_lost');
+}
+
+function describeDistance({ boundary }: Alarm, snapshot: WatchSnapshot, units: UnitSystem): string {
+  const { fix, setup, alarms } = snapshot;
   if (!fix) return 'Check the boat’s position.';
-  const limit = formatRadius(getSwingCircle(setup).limitM, units);
-  return `${formatDistance(fix.distanceM, units)} from the anchor. The limit is ${limit}.`;
+  const prefix = alarms.some(isActiveGpsAlarm) ? 'Last seen ' : '';
+  const distance = `${prefix}${formatDistance(fix.distanceM, units)} from the anchor.`;
+  // A sector or keep-out area can be breached well within the circle's limit.
+  if (boundary === 'sector' || boundary === 'keep_out') return distance;
+  return `${distance} The limit is ${formatRadius(getSwingCircle(setup).limitM, units)}.`;
+}
+
+function describeBatteryLevel({ batteryPct }: WatchSnapshot): string {
+  if (batteryPct === null) return 'Plug in the phone that keeps watch.';
+  return `${batteryPct}% left on the phone that keeps watch. Plug it in.`;
 }
 
 function getAlarmBody(alarm: Alarm, snapshot: WatchSnapshot, units: UnitSystem): string {
   switch (alarm.kind) {
     case 'drag':
       return alarm.isCauseActive
-        ? describeDistance(snapshot, units)
+        ? describeDistance(alarm, snapshot, units)
         : 'The boat crossed the limit and is back inside.';
     case 'drag_warning':
-      return describeDistance(snapshot, units);
+      return describeDistance(alarm, snapshot, units);
     case 'stale':
       return alarm.isCauseActive
         ? 'No accurate position. A drag would go unnoticed.'
@@ -44,7 +57,7 @@ function getAlarmBody(alarm: Alarm, snapshot: WatchSnapshot, units: UnitSystem):
     case 'battery_low':
     case 'battery_critical':
       return alarm.isCauseActive
-        ? `${snapshot.batteryPct}% left on the phone that keeps watch. Plug it in.`
+        ? describeBatteryLevel(snapshot)
         : 'The phone that keeps watch is charging again.';
   }
 }

@@ -26,16 +26,10 @@ export function AlarmStatusBar({ alert }: { alert: Alert }) {
   );
 }
 
-interface AlarmBannerProps {
-  alert: Alert;
-  /** Takes all free height, for an alert with no details beneath it. */
-  isExpanded: boolean;
-}
-
-export function AlarmBanner({ alert, isExpanded }: AlarmBannerProps) {
+export function AlarmBanner({ alert }: { alert: Alert }) {
   const { foreground: color, background: backgroundColor } = useBannerColors(alert);
   return (
-    <View style={[styles.banner, isExpanded && styles.expanded, { backgroundColor }]}>
+    <View style={[styles.banner, { backgroundColor }]}>
       <View style={styles.content}>
         <View style={styles.heading}>
           <Icon name={ALERT_APPEARANCES[alert.kind].icon} size={32} color={color} />
@@ -57,8 +51,7 @@ export function AlarmBanner({ alert, isExpanded }: AlarmBannerProps) {
 }
 
 const styles = StyleSheet.create({
-  banner: { alignItems: 'center', justifyContent: 'center' },
-  expanded: { flexGrow: 1 },
+  banner: { alignItems: 'center' },
   content: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, gap: SPACING.xs, padding: SPACING.lg },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   title: { flex: 1 },

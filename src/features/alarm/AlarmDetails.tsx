@@ -33,12 +33,12 @@ export function AlarmDetails({ topAlert, otherAlerts, watch }: AlarmDetailsProps
         />
       ))}
       {watch && (
-        <ErrorBoundary fallback={null}>
+        <>
           <AlarmReadings alert={topAlert} watch={watch} />
           <ErrorBoundary fallback={<Notice tone="neutral" message="The plot cannot be shown." />}>
             <AlarmPlot watch={watch} />
           </ErrorBoundary>
-        </ErrorBoundary>
+        </>
       )}
       {[topAlert, ...otherAlerts].some(isLocalDragAlert) && <SkipperActions />}
     </View>

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import {
   AccessibilityInfo,
   BackHandler,
@@ -12,6 +13,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import type { SourcedAlert } from '@state/alarms/outputService';
 import { useServices, useServiceState } from '@state/servicesContext';
+import { EmptyState } from '@ui/components/EmptyState';
 import { usePalette } from '@ui/theme';
 
 import { useDisplayedWatch } from '../watch/useDisplayedWatch';
@@ -49,7 +51,7 @@ function AlarmScreen({
   const watch = useDisplayedWatch();
   const alerts = [topAlert, ...otherAlerts];
   const isTapGuardActive = useIsTapGuardActive(alerts);
-  const hasDetails = watch !== null || otherAlerts.length > 0;
+  const isIdleTest = watch === null && alerts.every((alert) => alert.kind === 'test');
   useExclusiveInput();
   useAlertAnnouncement(alerts.find((alert) => alert.phase === 'sounding') ?? topAlert);
 
@@ -60,15 +62,22 @@ function AlarmScreen({
       aria-label={topAlert.title}
       style={[StyleSheet.absoluteFill, { backgroundColor: palette.background }]}
     >
-      <AlarmStatusBar alert={topAlert} />
+      {!isIdleTest && <AlarmStatusBar alert={topAlert} />}
       <SafeAreaView
         edges={['left', 'right']}
         style={[styles.fill, isTapGuardActive && styles.guarded]}
       >
-        <ScrollView tabIndex={0} contentContainerStyle={styles.scrollContent}>
-          <AlarmBanner alert={topAlert} isExpanded={!hasDetails} />
-          {hasDetails && (
-            <AlarmDetails topAlert={topAlert} otherAlerts={otherAlerts} watch={watch} />
+        {/* The key scrolls a new top alert's banner back into view. */}
+        <ScrollView key={topAlert.id} tabIndex={0} contentContainerStyle={styles.scrollContent}>
+          {isIdleTest ? (
+            <EmptyState icon="bell-ring-outline" title={topAlert.title} message={topAlert.body} />
+          ) : (
+            <>
+              <AlarmBanner alert={topAlert} />
+              <ErrorBoundary fallback={null}>
+                <AlarmDetails topAlert={topAlert} otherAlerts={otherAlerts} watch={watch} />
+              </ErrorBoundary>
+            </>
           )}
         </ScrollView>
         <SafeAreaView
