@@ -30,8 +30,9 @@ export class LoopingPlayer {
       this.startRequestedAt = null;
       return;
     }
-    const nowMs = performance.now();
-    if (nowMs - (this.startRequestedAt ?? nowMs) >= START_TIMEOUT_MS) this.release();
+    // Wall time, because `performance.now` stops when a paused player lets Android's CPU sleep.
+    const nowMs = Date.now();
+    if (Math.abs(nowMs - (this.startRequestedAt ?? nowMs)) >= START_TIMEOUT_MS) this.release();
     this.startRequestedAt ??= nowMs;
     this.load().play();
   }
