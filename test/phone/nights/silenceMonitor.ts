@@ -5,6 +5,8 @@ const ACCURACY_THRESHOLD_M = 20;
 const SNOOZE_S = 60;
 const DRAG_REPEAT_S = 120;
 const GPS_REPEAT_S = 600;
+/** The app polls the location switch, so it sees a recovery up to this much later. */
+const PROVIDER_POLL_S = 5;
 
 /**
  * Measures unjustified silence: the time for which the app has had no accurate fix inside the limit,
@@ -14,6 +16,7 @@ const GPS_REPEAT_S = 600;
 export class SilenceMonitor {
   longestSilenceS = 0;
   private silenceS = 0;
+  private locationOnS = 0;
   private snoozeEndS = 0;
   private dragAcknowledgementEndS = 0;
   private gpsAcknowledgementEndS = 0;
@@ -35,7 +38,8 @@ export class SilenceMonitor {
     const hasAccurateFix =
       location.lastDeliveryS === state.elapsedS && conditions.accuracyM <= ACCURACY_THRESHOLD_M;
     const isKnownSafe = hasAccurateFix && conditions.distanceM <= LIMIT_M;
-    if (hasAccurateFix) this.gpsAcknowledgementEndS = 0;
+    this.locationOnS = conditions.isLocationOn ? this.locationOnS + 1 : 0;
+    if (hasAccurateFix && this.locationOnS > PROVIDER_POLL_S) this.gpsAcknowledgementEndS = 0;
     if (isKnownSafe) this.dragAcknowledgementEndS = 0;
 
     const quietEndS = Math.max(
