@@ -4,6 +4,7 @@ import { authorizeAccount } from '../access/authorize';
 import { deleteBoat } from '../boats/boatQueries';
 import { changeBoat } from '../boats/boatTransaction';
 import type { ServerContext } from '../context';
+import { sendJson } from '../http/response';
 import { deleteUser, getAccount } from './accountQueries';
 
 export function addAccountRoutes(app: Express, context: ServerContext): void {
@@ -11,7 +12,7 @@ export function addAccountRoutes(app: Express, context: ServerContext): void {
 
   app.get('/account', async (request, response) => {
     const { userId, deviceId } = await authorizeAccount(context, request, 'free');
-    response.json(await getAccount(database, userId, deviceId));
+    sendJson(response, await getAccount(database, userId, deviceId));
   });
 
   app.delete('/account', async (request, response) => {

@@ -8,7 +8,7 @@ import { authorizeBoat, readBoatCredentials } from '../access/authorize';
 import { changeBoat, lockBoat } from '../boats/boatTransaction';
 import type { ServerContext } from '../context';
 import { readBody } from '../http/request';
-import { writeLiveStatus } from '../live/liveQueries';
+import { writeLiveStatusUnderLock } from '../live/liveQueries';
 import { publishBoatChange } from '../push/boatChanges';
 import { ensureSession } from '../sessions/sessionQueries';
 import { saveAcknowledgement, saveAlarmEvent } from './alarmQueries';
@@ -25,7 +25,7 @@ export function addAlarmRoutes(app: Express, context: ServerContext): void {
       const { isEnded } = await ensureSession(transaction, { boatId, sessionId: alarm.sessionId });
       const isNewRing = await saveAlarmEvent(transaction, access, alarm);
       if (isNewRing && !isEnded) await publishBoatChange(transaction, { boatId, alarm });
-      if (live) await writeLiveStatus(transaction, readBoatCredentials(request), live);
+      if (live) await writeLiveStatusUnderLock(transaction, readBoatCredentials(request), live);
     });
     response.sendStatus(204);
   });

@@ -8,6 +8,7 @@ import { getAccount } from '../account/accountQueries';
 import { changeBoat } from '../boats/boatTransaction';
 import type { ServerContext } from '../context';
 import { readBody } from '../http/request';
+import { sendJson } from '../http/response';
 import { consumeAttempt, getIpKey, refundAttempt } from '../rateLimits/rateLimits';
 import { createCode, createToken } from '../secrets';
 import { deleteDevice, insertAccountDevice, redeemSignInCode, saveSignInCode } from './authQueries';
@@ -36,7 +37,7 @@ export function addAuthRoutes(app: Express, context: ServerContext): void {
 
     const token = createToken();
     const { userId, deviceId } = await insertAccountDevice(database, { email, deviceName }, token);
-    response.json({ token, ...(await getAccount(database, userId, deviceId)) });
+    sendJson(response, { token, ...(await getAccount(database, userId, deviceId)) });
   });
 
   app.delete('/auth/session', async (request, response) => {

@@ -6,6 +6,7 @@ import { RefusalError } from '@core/wire/refusal';
 import { authorizeAccount, authorizeBoat } from '../access/authorize';
 import type { ServerContext } from '../context';
 import { readBody } from '../http/request';
+import { sendJson } from '../http/response';
 import { attachDevice } from '../members/memberQueries';
 import {
   deleteBoat,
@@ -30,20 +31,20 @@ export function addBoatRoutes(app: Express, context: ServerContext): void {
       if (!joinCode) await replaceJoinCode(transaction, boatId);
       return getBoat(transaction, boatId);
     });
-    response.status(201).json(boat);
+    sendJson(response, boat, 201);
   });
 
   app.get('/boats/:boatId', async (request, response) => {
     const { boatId, isOwner } = await authorizeBoat(context, request, 'member', 'free');
     const boat = await getBoat(database, boatId);
-    response.json(isOwner ? boat : hideJoinCode(boat));
+    sendJson(response, isOwner ? boat : hideJoinCode(boat));
   });
 
   app.put('/boats/:boatId', async (request, response) => {
     const { boatId } = await authorizeBoat(context, request, 'owner', 'free');
     const body = await readBody(request, boatRequestSchema);
     await changeBoat(database, boatId, (transaction) => updateBoat(transaction, boatId, body));
-    response.json(await getBoat(database, boatId));
+    sendJson(response, await getBoat(database, boatId));
   });
 
   app.delete('/boats/:boatId', async (request, response) => {
@@ -55,7 +56,7 @@ export function addBoatRoutes(app: Express, context: ServerContext): void {
   app.post('/boats/:boatId/join-code', async (request, response) => {
     const { boatId } = await authorizeBoat(context, request, 'owner', 'premium');
     await lockBoat(database, boatId, (transaction) => replaceJoinCode(transaction, boatId));
-    response.json(await getBoat(database, boatId));
+    sendJson(response, await getBoat(database, boatId));
   });
 
   app.put('/boats/:boatId/primary', async (request, response) => {
@@ -69,6 +70,6 @@ export function addBoatRoutes(app: Express, context: ServerContext): void {
       await attachDevice(transaction, boatId, deviceId);
       await setPrimaryDevice(transaction, boatId, deviceId);
     });
-    response.json(await getBoat(database, boatId));
+    sendJson(response, await getBoat(database, boatId));
   });
 }

@@ -14,6 +14,7 @@ import { addRollCallRoutes } from '../rollCalls/rollCallRoutes';
 import { addSessionRoutes } from '../sessions/sessionRoutes';
 import { addShareRoutes } from '../shares/shareRoutes';
 import { createErrorHandler } from './errorHandler';
+import { sendJson } from './response';
 
 const PREFLIGHT_MAX_AGE_S = 7200;
 
@@ -23,16 +24,10 @@ export function createApp(context: ServerContext): Express {
   app.disable('etag');
   app.set('trust proxy', context.config.trustedProxyCount);
 
-  // Any origin is safe to allow: credentials are bearer tokens, which no browser sends by itself.
-  app.use(cors({ maxAge: PREFLIGHT_MAX_AGE_S }));
-  app.use((_request, response, next) => {
-    response.setHeader('Cache-Control', 'no-store');
-    response.setHeader('X-Content-Type-Options', 'nosniff');
-    next();
-  });
-
-  // Routes are matched in order, and the live routes take nearly all of the traffic.
+  // The live routes take nearly all of the traffic, so they are matched before any middleware.
   addLiveRoutes(app, context);
+
+  app.use(cors({ maxAge: PREFLIGHT_MAX_AGE_S }));
   addAlarmRoutes(app, context);
   addMemberRoutes(app, context);
   addRollCallRoutes(app, context);
@@ -44,7 +39,7 @@ export function createApp(context: ServerContext): Express {
 
   app.get('/health', async (_request, response) => {
     await context.database.query('SELECT 1');
-    response.json({ status: 'ok' });
+    sendJson(response, { status: 'ok' });
   });
 
   app.use((_request, _response, next) => next(new RefusalError('not_found')));

@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import { RefusalError } from '@core/wire/refusal';
 
 import { describeError } from '../logging';
+import { sendJson } from './response';
 
 function convertToRefusal(error: unknown): RefusalError {
   if (error instanceof RefusalError) return error;
@@ -22,6 +23,6 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
       logger.info(entry, 'Request refused');
     }
     if (refusal.retryAfterS) response.set('Retry-After', String(refusal.retryAfterS));
-    response.status(refusal.status).json(refusal);
+    sendJson(response, refusal, refusal.status);
   };
 }

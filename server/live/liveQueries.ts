@@ -57,11 +57,7 @@ const WRITE_LIVE = {
       FROM access
       WHERE boats.id = $2 AND primary_device_id = access."deviceId" AND access."isPremium"
         AND (live_sequence IS NULL OR live_sequence < $5)
-        AND NOT (live_is_ended AND live_session_id = $4)
-        AND NOT EXISTS (
-          SELECT FROM sessions
-          WHERE boat_id = $2 AND sessions.id = $4 AND (is_deleted OR ended_at IS NOT NULL)
-        )
+        AND CASE WHEN live_session_id = $4 THEN NOT live_is_ended ELSE $9 END
       RETURNING live_sequence
     )
     SELECT access.*, written.live_sequence IS NOT NULL AS "isApplied",
@@ -86,6 +82,7 @@ export async function writeLiveStatus(
   database: Queryable,
   credentials: BoatCredentials,
   status: LiveStatus,
+  { canReplaceSession } = { canReplaceSession: false },
 ) {
   const [row] = await database.query<BoatAccess & LiveWriteResult>(WRITE_LIVE, [
     credentials.tokenHash,
@@ -96,8 +93,26 @@ export async function writeLiveStatus(
     status.state === 'ended',
     status.alarms?.map((alarm) => alarm.id) ?? [],
     getPushKey(status),
+    canReplaceSession,
   ]);
   return row;
+}
+
+/**
+ * Like `writeLiveStatus`, and also accepts the first status of a session. `transaction` must hold
+ * the boat's lock, so that the session cannot end or be deleted between the check and the write.
+ */
+export async function writeLiveStatusUnderLock(
+  transaction: Queryable,
+  credentials: BoatCredentials,
+  status: LiveStatus,
+) {
+  const closedSessions = await transaction.query(
+    'SELECT 1 FROM sessions WHERE boat_id = $1 AND id = $2 AND (is_deleted OR ended_at IS NOT NULL)',
+    [credentials.boatId, status.sessionId],
+  );
+  const canReplaceSession = closedSessions.length === 0;
+  return writeLiveStatus(transaction, credentials, status, { canReplaceSession });
 }
 
 /** Ends the live status if it belongs to `sessionId`. A null `finalStatus` erases it. */

@@ -2,15 +2,16 @@ import type { Express } from 'express';
 
 import { liveStatusSchema } from '@core/wire/live';
 
-import { authorizeBoat, authorizeQuery, readBoatCredentials } from '../access/authorize';
+import { authorizeBoat, readBoatCredentials } from '../access/authorize';
 import type { ServerContext } from '../context';
 import { readBody } from '../http/request';
-import { writeLiveStatus } from './liveQueries';
+import { sendJson } from '../http/response';
 import { readLiveView } from './liveView';
+import { saveLiveStatus } from './saveLiveStatus';
 
 export function addLiveRoutes(app: Express, context: ServerContext): void {
   app.get('/boats/:boatId/live', async (request, response) => {
-    response.json(await readLiveView(context, readBoatCredentials(request)));
+    sendJson(response, await readLiveView(context, readBoatCredentials(request)));
   });
 
   app.put('/boats/:boatId/live', async (request, response) => {
@@ -21,9 +22,7 @@ export function addLiveRoutes(app: Express, context: ServerContext): void {
       await authorizeBoat(context, request, 'primary', 'premium');
       throw bodyError;
     });
-    const { isApplied, sequence } = await authorizeQuery(context, 'primary', 'premium', () =>
-      writeLiveStatus(context.database, credentials, status),
-    );
-    response.json({ isApplied, sequence });
+    const { isApplied, sequence } = await saveLiveStatus(context, credentials, status);
+    sendJson(response, { isApplied, sequence });
   });
 }

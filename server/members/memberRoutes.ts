@@ -11,6 +11,7 @@ import { findBoatByJoinCode, getBoat, replaceJoinCode } from '../boats/boatQueri
 import { changeBoat, lockBoat } from '../boats/boatTransaction';
 import type { ServerContext } from '../context';
 import { readBody, readIdParameter } from '../http/request';
+import { sendJson } from '../http/response';
 import { consumeAttempt, getIpKey, refundAttempt } from '../rateLimits/rateLimits';
 import { createToken } from '../secrets';
 import {
@@ -47,18 +48,18 @@ export function addMemberRoutes(app: Express, context: ServerContext): void {
       if (members.length > MAX_MEMBER_COUNT) throw new RefusalError('crew_full');
       return crewDeviceId;
     });
-    response.json({ token, deviceId, boat: hideJoinCode(boat) });
+    sendJson(response, { token, deviceId, boat: hideJoinCode(boat) });
   });
 
   app.get('/boats/:boatId/members', async (request, response) => {
     const { boatId } = await authorizeBoat(context, request, 'member', 'free');
-    response.json(await listMembers(database, boatId));
+    sendJson(response, await listMembers(database, boatId));
   });
 
   app.put('/boats/:boatId/members/me', async (request, response) => {
     const { boatId, deviceId } = await authorizeBoat(context, request, 'owner', 'premium');
     await lockBoat(database, boatId, (transaction) => attachDevice(transaction, boatId, deviceId));
-    response.json(await getBoat(database, boatId));
+    sendJson(response, await getBoat(database, boatId));
   });
 
   app.delete('/boats/:boatId/members/me', async (request, response) => {

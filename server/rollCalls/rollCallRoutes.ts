@@ -4,6 +4,7 @@ import { authorizeBoat } from '../access/authorize';
 import { changeBoat } from '../boats/boatTransaction';
 import type { ServerContext } from '../context';
 import { readIdParameter } from '../http/request';
+import { sendJson } from '../http/response';
 import { getRollCallReport, insertRollCall } from './rollCallQueries';
 
 export function addRollCallRoutes(app: Express, context: ServerContext): void {
@@ -15,12 +16,12 @@ export function addRollCallRoutes(app: Express, context: ServerContext): void {
     await changeBoat(database, access.boatId, (transaction) =>
       insertRollCall(transaction, access, rollCallId),
     );
-    response.json(await getRollCallReport(database, access.boatId, rollCallId));
+    sendJson(response, await getRollCallReport(database, access.boatId, rollCallId));
   });
 
   app.get('/boats/:boatId/roll-calls/:rollCallId', async (request, response) => {
     const { boatId } = await authorizeBoat(context, request, 'member', 'free');
     const rollCallId = readIdParameter(request, 'rollCallId');
-    response.json(await getRollCallReport(database, boatId, rollCallId));
+    sendJson(response, await getRollCallReport(database, boatId, rollCallId));
   });
 }

@@ -6,6 +6,7 @@ import { authorizeBoat } from '../access/authorize';
 import { lockBoat } from '../boats/boatTransaction';
 import type { ServerContext } from '../context';
 import { readBody, readIdParameter } from '../http/request';
+import { sendJson } from '../http/response';
 import {
   deleteSession,
   endSession,
@@ -32,7 +33,7 @@ export function addSessionRoutes(app: Express, context: ServerContext): void {
   app.get('/boats/:boatId/sessions/:sessionId', async (request, response) => {
     const { boatId } = await authorizeBoat(context, request, 'owner', 'free');
     const key = { boatId, sessionId: readIdParameter(request, 'sessionId') };
-    response.json(await getSession(database, key));
+    sendJson(response, await getSession(database, key));
   });
 
   app.post('/boats/:boatId/sessions/:sessionId/end', async (request, response) => {

@@ -7,6 +7,7 @@ import { authorizeAccount } from '../access/authorize';
 import { lockBoat } from '../boats/boatTransaction';
 import type { ServerContext } from '../context';
 import { readBody, readIdParameter } from '../http/request';
+import { sendJson } from '../http/response';
 import { ensureSession } from '../sessions/sessionQueries';
 import { listActiveShares, revokeShare, upsertShare, type ShareRow } from './shareQueries';
 
@@ -27,13 +28,13 @@ export function addShareRoutes(app: Express, context: ServerContext): void {
     });
     if (!share) throw new RefusalError('forbidden');
     if (share.revokedAt) throw new RefusalError('share_revoked');
-    response.status(201).json(createShareLink(share));
+    sendJson(response, createShareLink(share), 201);
   });
 
   app.get('/shares', async (request, response) => {
     const { ownedBoatId } = await authorizeAccount(context, request, 'free');
     const shares = ownedBoatId ? await listActiveShares(database, ownedBoatId) : [];
-    response.json(shares.map(createShareLink));
+    sendJson(response, shares.map(createShareLink));
   });
 
   app.delete('/shares/:shareId', async (request, response) => {

@@ -104,6 +104,17 @@ describeContract((fixture) => {
     expect(await backend.getLive(crew)).toHaveProperty('state', 'idle');
   });
 
+  it('keeps a session deleted when its first status races the deletion', async () => {
+    for (let sequence = 1; sequence <= 20; sequence += 1) {
+      const sessionId = randomUUID();
+      await Promise.all([
+        backend.deleteSession(skipper, sessionId),
+        backend.putLive(skipper, createStatus({ sessionId, sequence })),
+      ]);
+      expect(await backend.getLive(crew)).toHaveProperty('state', 'idle');
+    }
+  });
+
   it('creates one link when a share is repeated with its id', async () => {
     const request = { id: randomUUID(), sessionId: SESSION_ID };
     const link = await backend.createShare(skipper, request);
