@@ -36,7 +36,7 @@ const DAY: ChartPalette = {
 
 const DARK: ChartPalette = {
   water: '#0A1B2C',
-  tileTint: '#22384E',
+  tileTint: '#2A3F55',
   ink: PALETTES.dark.text,
   casing: PALETTES.dark.background,
   safe: PALETTES.dark.safe,

@@ -5,7 +5,7 @@ import { createGridShapes, createScaleShapes } from './gridShapes';
 import type { ChartScene } from './scene';
 import { isLabelShape, type Shape } from './shapes';
 import { createSymbolShapes } from './symbolShapes';
-import { createTrackShapes } from './trackShapes';
+import { createTrackCache, createTrackShapes } from './trackShapes';
 import { createZoneShapes } from './zoneShapes';
 
 /** A chart with a shorter side is a thumbnail, which has no room for grid, scale and labels. */
@@ -23,20 +23,19 @@ export function createChartShapes(
   viewport: Viewport,
   { palette, units, accuracyThresholdM }: ChartOptions,
 ): Shape[] {
+  const segments = createTrackCache(viewport, accuracyThresholdM).getValues(scene.track);
   const shapes = [
     ...createZoneShapes(scene, viewport, palette),
-    ...createTrackShapes(scene.track, viewport, palette, {
-      nowMs: scene.nowMs,
-      accuracyThresholdM,
-    }),
+    ...createTrackShapes(segments, scene.nowMs, palette),
     ...createSymbolShapes(scene, viewport, palette),
   ];
   if (Math.min(viewport.width, viewport.height) < MIN_GRID_CHART_LENGTH) {
     return shapes.filter((shape) => !isLabelShape(shape));
   }
+  const gridOptions = { palette, units, insets: NO_INSETS };
   return [
-    ...createGridShapes(scene, viewport, palette, units),
+    ...createGridShapes(scene, viewport, gridOptions),
     ...shapes,
-    ...createScaleShapes(viewport, NO_INSETS, palette, units),
+    ...createScaleShapes(viewport, gridOptions),
   ];
 }

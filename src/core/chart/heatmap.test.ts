@@ -4,14 +4,18 @@ import { ANCHOR } from '../../../test/support/fixtures';
 import { applyOffset } from '../geo/geodesy';
 import { projectPosition } from './camera';
 import { getChartPalette } from './chartPalette';
-import { binFixes, createHeatmapShapes, getHeatmapLegend } from './heatmap';
+import { createHeatmapCache, createHeatmapShapes, getHeatmapLegend } from './heatmap';
 
 const PROPERTY_OPTIONS = { seed: 1 };
 const VIEWPORT = { center: ANCHOR, metresPerPoint: 1, width: 0, height: 0 };
 const PALETTE = getChartPalette('day');
 
-function createFix({ eastM = 0, northM = 0, accuracyM }) {
-  return { ...applyOffset(ANCHOR, { eastM, northM }), t: 0, accuracyM };
+function createFix({ eastM = 0, northM = 0, t = 0, accuracyM }) {
+  return { ...applyOffset(ANCHOR, { eastM, northM }), t, accuracyM };
+}
+
+function binFixes(fixes) {
+  return createHeatmapCache(VIEWPORT).getValues(fixes);
 }
 
 const offsetArbitrary = fc.integer({ min: -40, max: 40 });
@@ -29,19 +33,19 @@ test.each([
   [20, 2],
   [50, 3],
 ])('an accuracy of %d m has colour %d', (accuracyM, colorIndex) => {
-  const shapes = createHeatmapShapes(binFixes([createFix({ accuracyM })], VIEWPORT), PALETTE);
+  const shapes = createHeatmapShapes(binFixes([createFix({ accuracyM })]), PALETTE);
   expect(shapes.map(({ fill }) => fill)).toEqual([PALETTE.heat[colorIndex]]);
 });
 
 test('a cell has the colour of its mean accuracy', () => {
-  const cells = binFixes([createFix({ accuracyM: 2 }), createFix({ accuracyM: 14 })], VIEWPORT);
+  const cells = binFixes([createFix({ accuracyM: 2 }), createFix({ accuracyM: 14 })]);
   expect(createHeatmapShapes(cells, PALETTE).map(({ fill }) => fill)).toEqual([PALETTE.heat[1]]);
 });
 
 test('a fix lands in a cell within 8 points of it', () => {
   fc.assert(
     fc.property(fixArbitrary, (fix) => {
-      const [cell] = binFixes([fix], VIEWPORT).values();
+      const [cell] = binFixes([fix])[0].values();
       const { x, y } = projectPosition(VIEWPORT, fix);
       expect(Math.hypot(cell.x - x, cell.y - y)).toBeLessThan(8);
     }),
@@ -49,21 +53,11 @@ test('a fix lands in a cell within 8 points of it', () => {
   );
 });
 
-test('binning in two steps equals binning at once', () => {
-  fc.assert(
-    fc.property(fc.array(fixArbitrary), fc.array(fixArbitrary), (olderFixes, recentFixes) => {
-      const cells = binFixes(recentFixes, VIEWPORT, binFixes(olderFixes, VIEWPORT));
-      expect(cells).toEqual(binFixes([...olderFixes, ...recentFixes], VIEWPORT));
-    }),
-    PROPERTY_OPTIONS,
-  );
-});
-
-test('binning leaves the initial cells unchanged', () => {
-  const fixes = [createFix({ accuracyM: 4 })];
-  const initialCells = binFixes(fixes, VIEWPORT);
-  binFixes(fixes, VIEWPORT, initialCells);
-  expect(initialCells).toEqual(binFixes(fixes, VIEWPORT));
+test('merging the cells of different hours leaves the cached cells unchanged', () => {
+  const fixes = [createFix({ accuracyM: 2 }), createFix({ accuracyM: 14, t: 7_200_000 })];
+  const chunks = binFixes(fixes);
+  expect(createHeatmapShapes(chunks, PALETTE).map(({ fill }) => fill)).toEqual([PALETTE.heat[1]]);
+  expect(chunks).toEqual(binFixes(fixes));
 });
 
 test("the legend is in the user's units", () => {

@@ -3,6 +3,7 @@ import type { Fix } from '../watch/fix';
 import { projectPosition, type Point, type Viewport } from './camera';
 import type { ChartPalette } from './chartPalette';
 import { createPath, formatPoint, type Shape } from './shapes';
+import { ChunkCache } from './trackChunks';
 
 /** Upper bounds of every accuracy class but the worst. */
 const CLASS_LIMITS_M = [5, 10, 20] as const;
@@ -11,41 +12,52 @@ const ROW_SPACING = 10.4;
 /** Relative to the cell's centre, and slightly smaller than the cell. */
 const HEXAGON_PATH = 'm0 -6.4l5.5 3.2v6.4l-5.5 3.2l-5.5 -3.2v-6.4z';
 /** Packs row and column into one number, which is faster as a map key than a string. */
-const ROW_KEY_STRIDE = 2 ** 26;
+const ROW_KEY_STRIDE = 2 ** 20;
+const CHUNK_DURATION_MS = 60 * 60_000;
 
 interface HeatCell extends Point {
   fixCount: number;
   accuracySumM: number;
 }
 
-export type HeatCells = ReadonlyMap<number, HeatCell>;
+type HeatCells = Map<number, HeatCell>;
 
-/** Adds `fixes` to a copy of `initialCells`, which must have been binned with the same viewport. */
-export function binFixes(
-  fixes: readonly Fix[],
-  viewport: Viewport,
-  initialCells?: HeatCells,
-): HeatCells {
-  const cells = new Map(initialCells);
+function addToCells(cells: HeatCells, key: number, cell: HeatCell): void {
+  const total = cells.get(key);
+  if (total) {
+    total.fixCount += cell.fixCount;
+    total.accuracySumM += cell.accuracySumM;
+  } else {
+    cells.set(key, { ...cell });
+  }
+}
+
+function binFixes(fixes: Fix[], viewport: Viewport): HeatCells {
+  const cells: HeatCells = new Map();
   for (const fix of fixes) {
     const point = projectPosition(viewport, fix);
     const row = Math.round(point.y / ROW_SPACING);
     const rowShift = row % 2 === 0 ? 0 : 0.5;
     const column = Math.round(point.x / COLUMN_SPACING - rowShift);
-    const key = row * ROW_KEY_STRIDE + column;
-    const cell = cells.get(key);
-    cells.set(key, {
+    addToCells(cells, row * ROW_KEY_STRIDE + column, {
       x: (column + rowShift) * COLUMN_SPACING,
       y: row * ROW_SPACING,
-      fixCount: (cell?.fixCount ?? 0) + 1,
-      accuracySumM: (cell?.accuracySumM ?? 0) + fix.accuracyM,
+      fixCount: 1,
+      accuracySumM: fix.accuracyM,
     });
   }
   return cells;
 }
 
+/** Bins a track, poor fixes included, into hexagonal cells. */
+export function createHeatmapCache(viewport: Viewport) {
+  return new ChunkCache<HeatCells>(CHUNK_DURATION_MS, (fixes) => binFixes(fixes, viewport));
+}
+
 /** One path for each accuracy class. A cell's class is that of its mean accuracy. */
-export function createHeatmapShapes(cells: HeatCells, palette: ChartPalette): Shape[] {
+export function createHeatmapShapes(chunks: HeatCells[], palette: ChartPalette): Shape[] {
+  const cells: HeatCells = new Map();
+  for (const chunk of chunks) chunk.forEach((cell, key) => addToCells(cells, key, cell));
   const paths = palette.heat.map(() => '');
   for (const cell of cells.values()) {
     const meanAccuracyM = cell.accuracySumM / cell.fixCount;

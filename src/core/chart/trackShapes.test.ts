@@ -1,7 +1,7 @@
 import { ANCHOR } from '../../../test/support/fixtures';
 import { applyOffset } from '../geo/geodesy';
 import { getChartPalette } from './chartPalette';
-import { createTrackShapes } from './trackShapes';
+import { createTrackCache, createTrackShapes } from './trackShapes';
 
 const VIEWPORT = { center: ANCHOR, metresPerPoint: 1, width: 0, height: 0 };
 
@@ -10,10 +10,11 @@ function createFix(eastM, { ageS = 0, accuracyM = 5 } = {}) {
 }
 
 function createShapes(fixes) {
-  return createTrackShapes(fixes, VIEWPORT, getChartPalette('day'), {
-    nowMs: 0,
-    accuracyThresholdM: 20,
-  });
+  return createTrackShapes(
+    createTrackCache(VIEWPORT, 20).getValues(fixes),
+    0,
+    getChartPalette('day'),
+  );
 }
 
 test('a poor fix is left out of the line', () => {

@@ -2,6 +2,7 @@ import type { Fix } from '../watch/fix';
 import { projectPosition, type Point, type Viewport } from './camera';
 import type { ChartPalette } from './chartPalette';
 import { createPath, formatPoint, type Shape } from './shapes';
+import { ChunkCache } from './trackChunks';
 
 const MINUTE_MS = 60_000;
 const AGE_BANDS = [
@@ -11,16 +12,38 @@ const AGE_BANDS = [
   { maxAgeMs: 120 * MINUTE_MS, strokeOpacity: 0.28, strokeWidth: 1.25 },
   { maxAgeMs: Infinity, strokeOpacity: 0.2, strokeWidth: 1 },
 ];
-/** Shorter segments are merged into the next one. */
-const MIN_SEGMENT_LENGTH = 2;
+/** Shorter lines are merged into the next one. */
+const MIN_LINE_LENGTH = 2;
 
-export interface TrackOptions {
-  nowMs: number;
-  /** Fixes with a worse accuracy are left out of the line. */
-  accuracyThresholdM: number;
+/** One minute of the track. The points are undefined until the first accurate fix. */
+interface TrackSegment {
+  startMs: number;
+  startPoint: Point | undefined;
+  endPoint: Point | undefined;
+  /** SVG line commands from `startPoint` to `endPoint`. */
+  commands: string;
 }
 
-/** A fix after `nowMs` occurs while a night is replayed, and is as faint as the oldest. */
+/** Projects a track to segments. Fixes worse than `accuracyThresholdM` are left out of the line. */
+export function createTrackCache(viewport: Viewport, accuracyThresholdM: number) {
+  return new ChunkCache<TrackSegment>(MINUTE_MS, (fixes, previousSegment) => {
+    const points = fixes
+      .filter(({ accuracyM }) => accuracyM <= accuracyThresholdM)
+      .map((fix) => projectPosition(viewport, fix));
+    const startPoint = previousSegment?.endPoint ?? points[0];
+    let endPoint = startPoint;
+    let commands = '';
+    for (const point of points) {
+      if (endPoint && Math.hypot(point.x - endPoint.x, point.y - endPoint.y) < MIN_LINE_LENGTH)
+        continue;
+      commands += `L${formatPoint(point)}`;
+      endPoint = point;
+    }
+    return { startMs: fixes[0]?.t ?? 0, startPoint, endPoint, commands };
+  });
+}
+
+/** A negative age occurs while a night is replayed, and is as faint as the oldest. */
 function getBandIndex(ageMs: number): number {
   if (ageMs < -MINUTE_MS) return AGE_BANDS.length - 1;
   return AGE_BANDS.findIndex(({ maxAgeMs }) => ageMs <= maxAgeMs);
@@ -28,24 +51,17 @@ function getBandIndex(ageMs: number): number {
 
 /** The track as one path for each age band, the oldest first. */
 export function createTrackShapes(
-  fixes: readonly Fix[],
-  viewport: Viewport,
+  segments: TrackSegment[],
+  nowMs: number,
   palette: ChartPalette,
-  { nowMs, accuracyThresholdM }: TrackOptions,
 ): Shape[] {
   const paths = AGE_BANDS.map(() => '');
-  let previousPoint: Point | null = null;
   let previousBandIndex = -1;
-  for (const fix of fixes) {
-    if (fix.accuracyM > accuracyThresholdM) continue;
-    const point = projectPosition(viewport, fix);
-    previousPoint ??= point;
-    const segmentLength = Math.hypot(point.x - previousPoint.x, point.y - previousPoint.y);
-    if (segmentLength < MIN_SEGMENT_LENGTH) continue;
-    const bandIndex = getBandIndex(nowMs - fix.t);
-    if (bandIndex !== previousBandIndex) paths[bandIndex] += `M${formatPoint(previousPoint)}`;
-    paths[bandIndex] += `L${formatPoint(point)}`;
-    previousPoint = point;
+  for (const { startMs, startPoint, commands } of segments) {
+    if (!startPoint || !commands) continue;
+    const bandIndex = getBandIndex(nowMs - startMs);
+    if (bandIndex !== previousBandIndex) paths[bandIndex] += `M${formatPoint(startPoint)}`;
+    paths[bandIndex] += commands;
     previousBandIndex = bandIndex;
   }
   return AGE_BANDS.flatMap(({ strokeOpacity, strokeWidth }, index) => {

@@ -141,7 +141,7 @@ function createKeepOutShapes(
     const points = area.map((vertex) => projectPosition(viewport, vertex));
     const labelPoint = {
       x: points.reduce((sum, { x }) => sum + x, 0) / points.length,
-      y: Math.min(...points.map(({ y }) => y)) - 18,
+      y: points.reduce((sum, { y }) => sum + y, 0) / points.length,
     };
     return [
       createPath(`${formatPolyline(points)}Z`, {

@@ -1,12 +1,13 @@
 import { useMemo, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 
 import { NO_INSETS, unprojectPoint, type Insets, type Size } from '@core/chart/camera';
 import { getChartPalette } from '@core/chart/chartPalette';
 import { fitCamera } from '@core/chart/fitCamera';
-import { createGridShapes, createScaleShapes } from '@core/chart/gridShapes';
+import { createGridShapes, createScaleShapes, SCALE_BAR_CLEARANCE } from '@core/chart/gridShapes';
 import { getSceneAnchor, type ChartScene } from '@core/chart/scene';
+import { isLabelShape } from '@core/chart/shapes';
 import { createSymbolShapes } from '@core/chart/symbolShapes';
 import { createZoneShapes } from '@core/chart/zoneShapes';
 import type { Position } from '@core/geo/position';
@@ -15,6 +16,7 @@ import { SPACING } from '@ui/metrics';
 import { useAppTheme } from '@ui/theme';
 
 import { BaseMapLayer } from './BaseMapLayer';
+import { createChartGesture } from './chartGesture';
 import { DragHandle, type ChartHandle } from './DragHandle';
 import { HeatmapLegend } from './HeatmapLegend';
 import { MapCredits } from './MapCredits';
@@ -25,7 +27,8 @@ import { useLayoutSize } from './useLayoutSize';
 
 export type { ChartController, ChartHandle };
 
-const SCALE_BAR_CLEARANCE = 40;
+/** What the scale bar and the legend take from the circle's room, beyond the fit's own padding. */
+const CORNER_HEIGHTS = { scaleBar: 20, withLegend: 66 };
 
 interface ChartProps {
   scene: ChartScene;
@@ -53,6 +56,8 @@ function SizedChart({
   const { units, mapView, accuracyThresholdM } = useSettings();
   const palette = getChartPalette(useAppTheme().name, baseMap ? mapView : 'standard');
   const insets = { ...NO_INSETS, ...partialInsets };
+  const cornerHeight = showHeatmap ? CORNER_HEIGHTS.withLegend : CORNER_HEIGHTS.scaleBar;
+  const fitInsets = { ...insets, bottom: insets.bottom + cornerHeight };
   const { track, nowMs, boat } = scene;
   const hasAnchor = getSceneAnchor(scene) !== null;
   const hasPosition = hasAnchor || boat !== null || track.length > 0;
@@ -61,31 +66,31 @@ function SizedChart({
     [fitTrack, track, accuracyThresholdM],
   );
   const { viewport, panBy, zoomBy, setLocked } = useChartCamera({
-    fittedCamera: fitCamera(scene, size, { insets, positions }),
+    fittedCamera: fitCamera(scene, size, { insets: fitInsets, positions }),
     size,
     insets,
-    resetKey: `${hasAnchor}/${hasPosition}`,
+    // A live drag brings the boat back into view. A replayed one leaves the user's zoom alone.
+    resetKey: [hasAnchor, hasPosition, !fitTrack && !!boat?.isInAlarm].join(),
     controllerRef: ref,
   });
 
-  const pan = Gesture.Pan()
-    .runOnJS(true)
-    .averageTouches(true)
-    .onChange(({ changeX, changeY }) => panBy({ x: changeX, y: changeY }));
-  const pinch = Gesture.Pinch()
-    .runOnJS(true)
-    .onChange(({ scaleChange, focalX, focalY }) => zoomBy(scaleChange, { x: focalX, y: focalY }));
-  const tap = Gesture.Tap()
-    .runOnJS(true)
-    .onStart((point) => onPress?.(unprojectPoint(viewport, point)));
+  const gesture = createChartGesture({
+    panBy,
+    zoomBy,
+    onTap: (point) => onPress?.(unprojectPoint(viewport, point)),
+  });
 
+  const groundShapes = [
+    ...createGridShapes(scene, viewport, { palette, units, insets }),
+    ...createZoneShapes(scene, viewport, palette),
+  ];
   const cornerStyle = {
     left: insets.left + SPACING.md,
     bottom: insets.bottom + SCALE_BAR_CLEARANCE,
   };
   return (
     <>
-      <GestureDetector gesture={Gesture.Race(Gesture.Simultaneous(pan, pinch), tap)}>
+      <GestureDetector gesture={gesture}>
         <View
           accessible
           role="img"
@@ -95,12 +100,7 @@ function SizedChart({
           {baseMap && hasPosition && (
             <BaseMapLayer baseMap={baseMap} viewport={viewport} view={mapView} palette={palette} />
           )}
-          <ShapeLayer
-            shapes={[
-              ...createGridShapes(scene, viewport, palette, units),
-              ...createZoneShapes(scene, viewport, palette),
-            ]}
-          />
+          <ShapeLayer shapes={groundShapes.filter((shape) => !isLabelShape(shape))} />
           <TrackLayers
             track={track}
             nowMs={nowMs}
@@ -110,8 +110,9 @@ function SizedChart({
           />
           <ShapeLayer
             shapes={[
+              ...groundShapes.filter(isLabelShape),
               ...createSymbolShapes(scene, viewport, palette),
-              ...createScaleShapes(viewport, insets, palette, units),
+              ...createScaleShapes(viewport, { palette, units, insets }),
             ]}
           />
         </View>

@@ -1,19 +1,20 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 
 import { projectPosition, type Viewport } from '@core/chart/camera';
 import type { ChartPalette } from '@core/chart/chartPalette';
-import { binFixes, createHeatmapShapes } from '@core/chart/heatmap';
+import { createHeatmapCache, createHeatmapShapes } from '@core/chart/heatmap';
 import { formatTranslation } from '@core/chart/shapes';
-import { createTrackShapes } from '@core/chart/trackShapes';
+import { createTrackCache, createTrackShapes } from '@core/chart/trackShapes';
+import { getDistanceM } from '@core/geo/geodesy';
 import type { Position } from '@core/geo/position';
 import type { Fix } from '@core/watch/fix';
 import { useSettings } from '@state/servicesContext';
 
 import { ShapeLayer } from './ShapeLayer';
 
-/** The older part of the track is projected again only this often. */
-const OLDER_TRACK_INTERVAL_MS = 5 * 60_000;
-const RECENT_TRACK_INTERVAL_MS = 10_000;
+const FADE_INTERVAL_MS = 30_000;
+/** The projection is re-centred when the track has moved this far, to keep it accurate. */
+const MAX_ORIGIN_DISTANCE_M = 1000;
 
 interface TrackLayersProps {
   track: readonly Fix[];
@@ -23,70 +24,47 @@ interface TrackLayersProps {
   showHeatmap: boolean;
 }
 
-function roundDown(value: number, step: number): number {
-  return Math.floor(value / step) * step;
-}
-
 /** A projection that survives pans and small zooms, and the transform from it to `viewport`. */
-function useLayerProjection(viewport: Viewport, origin: Position) {
-  const lat = roundDown(origin.lat, 0.01);
-  const lon = roundDown(origin.lon, 0.01);
+function useLayerProjection(viewport: Viewport, position: Position) {
+  const [origin, setOrigin] = useState(position);
+  if (getDistanceM(origin, position) > MAX_ORIGIN_DISTANCE_M) setOrigin(position);
   const metresPerPoint = 2 ** (Math.round(2 * Math.log2(viewport.metresPerPoint)) / 2);
   const projection = useMemo<Viewport>(
-    () => ({ center: { lat, lon }, metresPerPoint, width: 0, height: 0 }),
-    [lat, lon, metresPerPoint],
+    () => ({ center: origin, metresPerPoint, width: 0, height: 0 }),
+    [origin, metresPerPoint],
   );
-  const translation = formatTranslation(projectPosition(viewport, projection.center));
+  const translation = formatTranslation(projectPosition(viewport, origin));
   const scale = metresPerPoint / viewport.metresPerPoint;
   return { projection, transform: `${translation} scale(${scale})` };
 }
 
-/** Splits `track` at `splitMs`. `olderFixes` keeps its identity until a fix joins it. */
-function useSplitTrack(track: readonly Fix[], splitMs: number) {
-  const olderCount = track.findLastIndex(({ t }) => t < splitMs) + 1;
-  const [olderFixes, setOlderFixes] = useState(() => track.slice(0, olderCount));
-  if (olderFixes.at(-1) !== track[olderCount - 1] || olderCount > olderFixes.length) {
-    setOlderFixes(track.slice(0, olderCount));
-  }
-  const recentFixes = useMemo(() => track.slice(olderCount), [track, olderCount]);
-  return { olderFixes, recentFixes };
-}
-
-/** The heatmap and the track. A new fix costs only the last few minutes of either. */
-export function TrackLayers({ track, nowMs, viewport, palette, showHeatmap }: TrackLayersProps) {
+/** The track and the heatmap over it. Each fix is projected once for each scale. */
+export function TrackLayers({ viewport, palette, showHeatmap, ...props }: TrackLayersProps) {
+  // Deferred, so that the boat and the readings never wait for a long track.
+  const track = useDeferredValue(props.track);
+  const fadeMs = useDeferredValue(Math.ceil(props.nowMs / FADE_INTERVAL_MS) * FADE_INTERVAL_MS);
   const { accuracyThresholdM } = useSettings();
-  const olderNowMs = roundDown(nowMs, OLDER_TRACK_INTERVAL_MS);
-  const recentNowMs = roundDown(nowMs, RECENT_TRACK_INTERVAL_MS);
-  const { olderFixes, recentFixes } = useSplitTrack(track, olderNowMs - OLDER_TRACK_INTERVAL_MS);
-  const origin = olderFixes.at(-1) ?? recentFixes[0] ?? viewport.center;
-  const { projection, transform } = useLayerProjection(viewport, origin);
+  const { projection, transform } = useLayerProjection(viewport, track.at(-1) ?? viewport.center);
 
-  const olderShapes = useMemo(
-    () =>
-      createTrackShapes(olderFixes, projection, palette, { nowMs: olderNowMs, accuracyThresholdM }),
-    [olderFixes, projection, palette, olderNowMs, accuracyThresholdM],
+  const trackCache = useMemo(
+    () => createTrackCache(projection, accuracyThresholdM),
+    [projection, accuracyThresholdM],
   );
-  const recentShapes = useMemo(() => {
-    const joinedFixes = [...olderFixes.slice(-1), ...recentFixes];
-    return createTrackShapes(joinedFixes, projection, palette, {
-      nowMs: recentNowMs,
-      accuracyThresholdM,
-    });
-  }, [olderFixes, recentFixes, projection, palette, recentNowMs, accuracyThresholdM]);
-  const olderCells = useMemo(
-    () => (showHeatmap ? binFixes(olderFixes, projection) : null),
-    [showHeatmap, olderFixes, projection],
+  const segments = useMemo(() => trackCache.getValues(track), [trackCache, track]);
+  const trackShapes = useMemo(
+    () => createTrackShapes(segments, fadeMs, palette),
+    [segments, fadeMs, palette],
   );
+  const heatmapCache = useMemo(() => createHeatmapCache(projection), [projection]);
   const heatmapShapes = useMemo(
-    () => olderCells && createHeatmapShapes(binFixes(recentFixes, projection, olderCells), palette),
-    [olderCells, recentFixes, projection, palette],
+    () => (showHeatmap ? createHeatmapShapes(heatmapCache.getValues(track), palette) : []),
+    [showHeatmap, heatmapCache, track, palette],
   );
 
   return (
     <>
-      <ShapeLayer shapes={olderShapes} transform={transform} />
-      {heatmapShapes && <ShapeLayer shapes={heatmapShapes} transform={transform} />}
-      <ShapeLayer shapes={recentShapes} transform={transform} />
+      <ShapeLayer shapes={trackShapes} transform={transform} />
+      <ShapeLayer shapes={heatmapShapes} transform={transform} />
     </>
   );
 }

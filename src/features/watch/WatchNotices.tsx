@@ -1,10 +1,11 @@
 import { useRouter } from 'expo-router';
 import { memo } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { useServices, useServiceState, useSettings } from '@state/servicesContext';
 import { Notice } from '@ui/components/Notice';
-import { PRESSED_OPACITY } from '@ui/metrics';
+import { PRESSED_OPACITY, RADIUS } from '@ui/metrics';
+import { usePalette } from '@ui/theme';
 
 import { describeDisabledAlerts, describeStorageFault } from './standingNotices';
 
@@ -13,6 +14,7 @@ export const WatchNotices = memo(function WatchNotices() {
   const router = useRouter();
   const disabledAlerts = describeDisabledAlerts(useSettings());
   const storageFault = useServiceState(useServices().storageHealth, describeStorageFault);
+  const borderStyle = [styles.border, { borderColor: usePalette().outline }];
   return (
     <>
       {disabledAlerts && (
@@ -20,12 +22,20 @@ export const WatchNotices = memo(function WatchNotices() {
           role="link"
           accessibilityHint="Opens Settings"
           onPress={() => router.navigate('/settings')}
-          style={({ pressed }) => pressed && { opacity: PRESSED_OPACITY }}
+          style={({ pressed }) => [borderStyle, pressed && { opacity: PRESSED_OPACITY }]}
         >
           <Notice icon="bell-off-outline" message={disabledAlerts} />
         </Pressable>
       )}
-      {storageFault && <Notice icon="content-save-alert-outline" message={storageFault} />}
+      {storageFault && (
+        <View style={borderStyle}>
+          <Notice icon="content-save-alert-outline" message={storageFault} />
+        </View>
+      )}
     </>
   );
+});
+
+const styles = StyleSheet.create({
+  border: { borderRadius: RADIUS.control, borderWidth: StyleSheet.hairlineWidth },
 });

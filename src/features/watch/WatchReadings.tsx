@@ -51,13 +51,18 @@ const Reading = memo(function Reading({ label, value, labelColor, valueColor }: 
   );
 });
 
+/** Without a current fix, only the accuracy of a newer, rejected fix still says anything. */
+function getShownAccuracyM({ accuracyM, fix }: WatchSnapshot, currentFix: WatchFix | null) {
+  return currentFix || accuracyM !== fix?.accuracyM ? accuracyM : null;
+}
+
 /** The header's small readings. Without a watch, accuracy and battery are this phone's own. */
 export function WatchReadings({ watch, currentFix, ...colors }: WatchReadingsProps) {
   const { position, inputs } = useServices();
   const { units } = useSettings();
   const ownAccuracyM = useServiceState(position.store, ({ fix }) => fix?.accuracyM ?? null);
   const ownBatteryPct = useServiceState(inputs.store, ({ battery }) => battery.pct);
-  const accuracyM = watch ? watch.accuracyM : ownAccuracyM;
+  const accuracyM = watch ? getShownAccuracyM(watch, currentFix) : ownAccuracyM;
   const batteryPct = watch ? watch.batteryPct : ownBatteryPct;
   const bearing =
     watch && currentFix && formatBearing(getBearingDeg(currentFix, watch.setup.anchor));
