@@ -67,6 +67,19 @@ test('opening the app resumes the watch and dismisses the watchdog', async () =>
   expect(phone.getNotificationTitles()).not.toContain(WATCHDOG_TITLE);
 });
 
+test('an app that recovers on screen dismisses the watchdog', async () => {
+  const phone = await startLockedWatch();
+  await phone.openApp();
+  phone.freezeProcess();
+  await phone.advanceTime(WATCHDOG_DELAY_S);
+  expect(phone.getNotificationTitles()).toContain(WATCHDOG_TITLE);
+
+  phone.state.process.isFrozen = false;
+  await phone.advanceTime(1);
+
+  expect(phone.getNotificationTitles()).not.toContain(WATCHDOG_TITLE);
+});
+
 test('Acknowledge works on a notification that a killed process left', async () => {
   const phone = await startLockedWatch();
   await dragAnchor(phone);

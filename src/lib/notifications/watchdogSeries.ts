@@ -30,11 +30,11 @@ export function createWatchdogSeries(options: WatchdogSeriesOptions): Watchdog {
     if (!isForeground) return;
     for (const { id } of entries) void runGuarded(`Dismissing ${id}`, () => dismissDelivered(id));
   }
-  dismissInForeground(lifecycle.isForeground());
   lifecycle.subscribe(dismissInForeground);
 
   return {
     async schedule(notification, delayMs) {
+      dismissInForeground(lifecycle.isForeground());
       await Promise.all(
         entries.map(({ id, offsetMs, operation }) =>
           operation.run(() => schedulePending(id, notification, delayMs + offsetMs)),
