@@ -105,3 +105,13 @@ test('coordinates miles away get a message', async ({ phone, page }) => {
 
   await expect(page.getByText('That is 5.0 NM from the boat')).toBeVisible();
 });
+
+test('cancelling asks before discarding typed coordinates', async ({ phone }) => {
+  await openPlacement(phone, 'Coordinates');
+  await getField(phone, 'Latitude').fill('50 09.120 N');
+
+  await phone.getButton('Cancel placing').click();
+  await phone.getButton('Keep editing').click();
+
+  await expect(getField(phone, 'Latitude')).toHaveValue('50 09.120 N');
+});

@@ -67,7 +67,8 @@ function resolveCoordinates(
 ): PlacementResult {
   const anchor = parseCoordinates(text);
   if (!anchor) {
-    const coordinates = 'These can’t be read. Try 50 09.120 N 5 01.500 W, or 50.152, -5.025.';
+    const coordinates =
+      'These can’t be read. Type them like\n50 09.120 N 5 01.500 W or 50.152, -5.025';
     return { anchor: null, errors: { coordinates } };
   }
   const distanceM = boat ? getDistanceM(boat, anchor) : 0;

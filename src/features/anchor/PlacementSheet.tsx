@@ -10,6 +10,7 @@ import {
 import { useServices, useSettings } from '@state/servicesContext';
 import { ActionButton } from '@ui/components/ActionButton';
 import { ChoiceGroup, type Choice } from '@ui/components/ChoiceGroup';
+import { ConfirmDialog } from '@ui/components/ConfirmDialog';
 import { Notice } from '@ui/components/Notice';
 import { ScrollIntoView, Sheet } from '@ui/components/Sheet';
 
@@ -38,6 +39,7 @@ export function PlacementSheet({ placement }: { placement: PlacementForm }) {
   const { units } = useSettings();
   // Errors appear on submission, because half-typed coordinates are always invalid.
   const [errors, setErrors] = useState<PlacementErrors>({});
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const MethodFields = METHOD_FIELDS[placement.method];
 
   function updatePlacement(patch: Partial<PlacementForm>) {
@@ -55,30 +57,49 @@ export function PlacementSheet({ placement }: { placement: PlacementForm }) {
     anchorDraft.setPlacement(null);
   }
 
+  function requestClose() {
+    if (placement.bearingText || placement.coordinatesText) setIsConfirmingDiscard(true);
+    else anchorDraft.setPlacement(null);
+  }
+
   return (
-    <Sheet
-      title="Place the anchor"
-      subtitle={<DraftStatus />}
-      closeLabel="Cancel placing"
-      onClose={() => anchorDraft.setPlacement(null)}
-      footer={
-        <ActionButton variant="main" size="regular" label="Place pin" onPress={submitPlacement} />
-      }
-    >
-      <View style={formStyles.group}>
-        <ChoiceGroup
-          label="Place by"
-          choices={METHOD_CHOICES}
-          value={placement.method}
-          onChange={(method) => updatePlacement({ method })}
+    <>
+      {' '}
+      <Sheet
+        title="Place the anchor"
+        subtitle={<DraftStatus />}
+        closeLabel="Cancel placing"
+        onClose={requestClose}
+        footer={
+          <ActionButton variant="main" size="regular" label="Place pin" onPress={submitPlacement} />
+        }
+      >
+        <View style={formStyles.group}>
+          <ChoiceGroup
+            label="Place by"
+            choices={METHOD_CHOICES}
+            value={placement.method}
+            onChange={(method) => updatePlacement({ method })}
+          />
+          {errors.method !== undefined && (
+            <ScrollIntoView>
+              <Notice message={errors.method} />
+            </ScrollIntoView>
+          )}
+          <MethodFields placement={placement} errors={errors} onChange={updatePlacement} />
+        </View>
+      </Sheet>
+      {isConfirmingDiscard && (
+        <ConfirmDialog
+          isDestructive
+          title="Discard what you entered?"
+          message="The pin stays where it was."
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          onConfirm={() => anchorDraft.setPlacement(null)}
+          onCancel={() => setIsConfirmingDiscard(false)}
         />
-        {errors.method !== undefined && (
-          <ScrollIntoView>
-            <Notice message={errors.method} />
-          </ScrollIntoView>
-        )}
-        <MethodFields placement={placement} errors={errors} onChange={updatePlacement} />
-      </View>
-    </Sheet>
+      )}
+    </>
   );
 }

@@ -58,8 +58,8 @@ export function WatchScreen() {
           ) : (
             <>
               <WatchHeader />
-              <WatchNotices />
               <ReadinessNotice />
+              <WatchNotices />
             </>
           )}
         </ScrollView>

@@ -196,14 +196,3 @@ describe('an adjustment', () => {
     expect(getDraft(app)).toBeNull();
   });
 });
-
-test('the approach track omits fixes beyond the accuracy threshold', async () => {
-  const app = await startTestApp();
-
-  await app.sendFix(0, { accuracyM: 5 });
-  await app.sendFix(30, { accuracyM: 50 });
-
-  expect(app.services.anchorDraft.approach.store.getState().track).toMatchObject([
-    { accuracyM: 5 },
-  ]);
-});

@@ -93,7 +93,9 @@ export class AnchorDraftService {
     const { draft } = this.store.getState();
     if (!draft) return null;
     const { units } = this.services.settings.store.getState();
-    const result = validateDraft(draft, this.approach.store.getState().boatFix, units);
+    // A running watch judges an adjustment against its last accepted fix, even a stale one.
+    const watchFix = this.services.watch.store.getState().state?.acceptedFix;
+    const result = validateDraft(draft, watchFix ?? this.approach.store.getState().boatFix, units);
     this.store.setState({ validationError: result.error ?? null });
     return result.value ?? null;
   }

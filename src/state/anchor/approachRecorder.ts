@@ -2,13 +2,14 @@ import { createStore } from 'zustand/vanilla';
 
 import { appendApproachFix } from '@core/anchor/approachTrack';
 import type { Fix } from '@core/watch/fix';
+import { isPositionStale } from '@core/watch/watchSelectors';
 
 import type { CoreServices } from '../coreServices';
 
 interface ApproachState {
   /** The boat's track before the watch was armed, oldest fix first. */
   track: Fix[];
-  /** The fix that a draft is measured from and validated against. Null without an accurate one. */
+  /** The fix that an anchor is positioned from. Null without a current, accurate one. */
   boatFix: Fix | null;
 }
 
@@ -22,6 +23,8 @@ export class ApproachRecorder {
       if (next.endedAt !== null) {
         this.store.setState({ track: [] });
         this.recordIdleFix();
+      } else if (isPositionStale(next)) {
+        this.store.setState({ boatFix: null });
       } else if (next.acceptedFix) {
         this.store.setState({ boatFix: next.acceptedFix });
       }

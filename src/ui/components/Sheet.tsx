@@ -67,6 +67,8 @@ function useScrollIntoView() {
   const scrollProps: ScrollViewProps = {
     onLayout: ({ nativeEvent }) => {
       viewportRef.current.height = nativeEvent.layout.height;
+      // On Android the scroll view shrinks after `keyboardDidShow`.
+      if (Keyboard.isVisible()) scrollIntoView(TextInput.State.currentlyFocusedInput());
     },
     onScroll: ({ nativeEvent }) => {
       viewportRef.current.top = nativeEvent.contentOffset.y;
@@ -104,6 +106,12 @@ export function Sheet({ title, subtitle, closeLabel, onClose, footer, children }
     .activeOffsetY([-SWIPE_DISTANCE, SWIPE_DISTANCE])
     .onEnd(({ translationY }) => setIsExpanded(translationY < 0));
 
+  function closeSheet() {
+    // The keyboard would cover a confirmation dialog.
+    Keyboard.dismiss();
+    onClose();
+  }
+
   return (
     <View
       role="dialog"
@@ -124,7 +132,7 @@ export function Sheet({ title, subtitle, closeLabel, onClose, footer, children }
             label={isExpanded ? 'Hide the fields' : 'Show the fields'}
             onPress={() => setIsExpanded(!isExpanded)}
           />
-          <RoundButton isPlain icon="close" label={closeLabel} onPress={onClose} />
+          <RoundButton isPlain icon="close" label={closeLabel} onPress={closeSheet} />
         </View>
       </GestureDetector>
       {isExpanded && (
