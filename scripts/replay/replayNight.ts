@@ -2,6 +2,7 @@ import type { AlarmKind } from '@core/alarms/alarm';
 import type { AnchorSetup } from '@core/anchor/anchorSetup';
 import { getSwingCircle } from '@core/anchor/swingCircle';
 import type { Position } from '@core/geo/position';
+import { getAnchorEstimate } from '@core/watch/detectionSelectors';
 import { reduceWatch } from '@core/watch/reduceWatch';
 import type { WatchEvent } from '@core/watch/watchEvent';
 import { getOpenAlarms } from '@core/watch/watchSelectors';
@@ -105,5 +106,12 @@ export function replayNight(night: Night): NightResult {
 
   const { radiusM, bufferM } = getSwingCircle(state.setup);
   const { maxDistanceM } = state;
-  return { name: night.name, radiusM, bufferM, maxDistanceM, rings, anchorEstimate: null };
+  return {
+    name: night.name,
+    radiusM,
+    bufferM,
+    maxDistanceM,
+    rings,
+    anchorEstimate: getAnchorEstimate(state),
+  };
 }

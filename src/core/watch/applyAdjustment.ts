@@ -1,18 +1,27 @@
 import type { AnchorSetup } from '../anchor/anchorSetup';
-import { findBreach } from '../anchor/boundaries';
+import { resetSwing } from '../detection/detection';
 import { getDistanceM } from '../geo/geodesy';
 import { closeAlarm } from './alarmTransitions';
+import { judgeFix } from './judgeFix';
 import type { WatchState } from './watchState';
+
+function hasSwingChanged(previous: AnchorSetup, next: AnchorSetup): boolean {
+  return previous.rodeM !== next.rodeM || getDistanceM(previous.anchor, next.anchor) > 0;
+}
 
 /** Replaces the setup and judges the last accepted fix against it. */
 export function applyAdjustment(state: WatchState, setup: AnchorSetup): WatchState {
-  const { acceptedFix } = state;
+  const { acceptedFix, settings } = state;
   if (!acceptedFix) return { ...state, setup };
 
-  const breach = findBreach(setup, acceptedFix);
+  const detection = hasSwingChanged(state.setup, setup)
+    ? resetSwing(state.detection)
+    : state.detection;
+  const breach = judgeFix(acceptedFix, { setup, settings, detection });
   const next: WatchState = {
     ...state,
     setup,
+    detection,
     acceptedFix: { ...acceptedFix, distanceM: getDistanceM(setup.anchor, acceptedFix) },
     breach,
     consecutiveBreachCount: breach ? Math.max(1, state.consecutiveBreachCount) : 0,

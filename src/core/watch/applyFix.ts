@@ -1,9 +1,11 @@
-import { findBreach } from '../anchor/boundaries';
+import { updateDetection } from '../detection/detection';
 import { getDistanceM } from '../geo/geodesy';
 import { getStaleTimeoutMs } from '../settings/settings';
+import { updateExcursion } from './excursion';
 import { isValidFix, type RawFix } from './fix';
 import { classifyTimestamp } from './fixTimeline';
 import { recordGap } from './gaps';
+import { judgeFix } from './judgeFix';
 import type { WatchFix, WatchState } from './watchState';
 
 const JUMP_DISTANCE_M = 1000;
@@ -16,9 +18,13 @@ function isImplausibleJump(from: WatchFix, to: WatchFix): boolean {
 }
 
 function acceptFix(state: WatchState, fix: WatchFix): WatchState {
-  const breach = findBreach(state.setup, fix);
+  const { setup, settings } = state;
+  const detection = updateDetection(state.detection, fix, setup);
+  const breach = judgeFix(fix, { setup, settings, detection });
   return {
     ...state,
+    detection,
+    excursion: updateExcursion(state, fix.distanceM),
     latestFix: fix,
     acceptedFix: fix,
     unconfirmedFix: null,

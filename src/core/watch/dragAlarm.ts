@@ -9,6 +9,7 @@ import {
   setCauseActive,
   updateAlarm,
 } from './alarmTransitions';
+import { startExcursion } from './excursion';
 import { isBreachConfirmed, isPositionKnown } from './watchSelectors';
 import type { WatchState } from './watchState';
 
@@ -24,7 +25,9 @@ function shouldResumeOutside(state: WatchState, alarm: Alarm, breach: Breach): b
 
 function evaluateOutside(state: WatchState, alarm: Alarm, breach: Breach): WatchState {
   if (!shouldResumeOutside(state, alarm, breach)) return state;
-  return updateAlarm(resumeAlarm(state, alarm), 'drag', { boundary: breach.boundary });
+  return updateAlarm(resumeAlarm(startExcursion(state), alarm), 'drag', {
+    boundary: breach.boundary,
+  });
 }
 
 function evaluateInside(state: WatchState, alarm: Alarm): WatchState {
@@ -41,7 +44,7 @@ export function evaluateDragAlarm(state: WatchState): WatchState {
   const alarm = findOpenAlarm(state, 'drag');
   if (!alarm) {
     if (!breach || !isBreachConfirmed(state)) return state;
-    return openAlarm(state, 'drag', { boundary: breach.boundary });
+    return openAlarm(startExcursion(state), 'drag', { boundary: breach.boundary });
   }
   const next = setCauseActive(state, 'drag', breach !== null);
   return breach ? evaluateOutside(next, alarm, breach) : evaluateInside(next, alarm);

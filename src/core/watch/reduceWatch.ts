@@ -6,6 +6,7 @@ import { applyFix } from './applyFix';
 import { applyRestart } from './applyRestart';
 import { applyBatteryReading, evaluateBatteryAlarm } from './batteryAlarm';
 import { evaluateDragAlarm } from './dragAlarm';
+import { evaluateDragWarning } from './dragWarning';
 import { recordGap } from './gaps';
 import { evaluateGpsAlarm } from './gpsAlarm';
 import { advanceClock, type ClockReading } from './watchClock';
@@ -54,6 +55,7 @@ function applyEvent(state: WatchState, event: WatchEvent): WatchState {
 
 function evaluateAlarms(state: WatchState): WatchState {
   let next = evaluateDragAlarm(state);
+  next = evaluateDragWarning(next);
   next = evaluateGpsAlarm(next);
   next = evaluateBatteryAlarm(next, 'battery_critical');
   return evaluateBatteryAlarm(next, 'battery_low');

@@ -1,5 +1,6 @@
 import type { Alarm } from '../alarms/alarm';
 import type { AnchorSetup } from '../anchor/anchorSetup';
+import { getDriftSpeedMPerS, getMotion, getSteadyMarginM, type Motion } from './detectionSelectors';
 import { getFixAgeMs, getOpenAlarms, getWatchStatus, type WatchStatus } from './watchSelectors';
 import type { WatchFix, WatchState } from './watchState';
 
@@ -18,6 +19,11 @@ export interface WatchSnapshot {
   batteryPct: number | null;
   /** Open alarms in descending priority. */
   alarms: Alarm[];
+  motion?: Motion;
+  /** Speed away from the anchor. Null unless `motion` is `moving` and the speed can be measured. */
+  driftSpeedMPerS?: number | null;
+  /** Distance that Steady GPS adds to the circle's limit. Null while it is off. */
+  steadyMarginM?: number | null;
 }
 
 export function createWatchSnapshot(state: WatchState): WatchSnapshot {
@@ -31,5 +37,8 @@ export function createWatchSnapshot(state: WatchState): WatchSnapshot {
     accuracyM: state.latestFix?.accuracyM ?? null,
     batteryPct: state.battery.pct,
     alarms: getOpenAlarms(state),
+    motion: getMotion(state),
+    driftSpeedMPerS: getDriftSpeedMPerS(state),
+    steadyMarginM: getSteadyMarginM(state),
   };
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { alarmKindSchema, alarmSchema } from '../alarms/alarm';
 import { anchorSetupSchema, type AnchorSetup } from '../anchor/anchorSetup';
 import { breachSchema } from '../anchor/boundaries';
+import { createDetection, detectionSchema } from '../detection/detection';
 import { watchSettingsSchema, type WatchSettings } from '../settings/settings';
 import { fixSchema } from './fix';
 import { createFixTimeline, fixTimelineSchema } from './fixTimeline';
@@ -42,6 +43,16 @@ export const watchStateSchema = z.object({
   consecutiveBreachCount: z.number(),
   /** `breach.excessM` when the drag alarm was last acknowledged. */
   acknowledgedExcessM: z.number(),
+  detection: detectionSchema,
+  /** The movement behind the latest ring of the drag alarm. */
+  excursion: z
+    .object({
+      startedAt: z.number(),
+      originDistanceM: z.number(),
+      peakDistanceM: z.number(),
+      isJump: z.boolean(),
+    })
+    .nullable(),
   gps: z.object({
     isProviderOn: z.boolean(),
     /** Whether a fresh accepted fix has arrived since arming, a restart or a provider outage. */
@@ -68,7 +79,7 @@ export type WatchFix = z.infer<typeof watchFixSchema>;
 export type Gap = z.infer<typeof gapSchema>;
 
 /**
- * Constant in size and JSON-serializable. The reducer keeps the identity of every part that it
+ * Bounded in size and JSON-serializable. The reducer keeps the identity of every part that it
  * does not change, so observers detect changes by reference.
  */
 export type WatchState = z.infer<typeof watchStateSchema>;
@@ -98,6 +109,8 @@ export function createWatchState(options: WatchOptions, reading: ClockReading): 
     breach: null,
     consecutiveBreachCount: 0,
     acknowledgedExcessM: 0,
+    detection: createDetection(),
+    excursion: null,
     gps: {
       isProviderOn: true,
       isConfirmed: false,

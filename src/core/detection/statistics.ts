@@ -1,0 +1,22 @@
+export function clamp(value: number, min: number, max: number): number {
+  return Math.min(max, Math.max(min, value));
+}
+
+export function getSum(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
+export function getMean(values: number[]): number {
+  return getSum(values) / values.length;
+}
+
+export function getStandardDeviation(values: number[]): number {
+  const mean = getMean(values);
+  return Math.sqrt(getMean(values.map((value) => (value - mean) ** 2)));
+}
+
+/** Keeps lists of lengths short in the stored JSON. */
+export function roundToDecimetre(lengthM: number): number {
+  // Adding zero turns -0, which JSON cannot represent, into 0.
+  return Math.round(lengthM * 10) / 10 + 0;
+}

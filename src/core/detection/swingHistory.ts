@@ -1,0 +1,119 @@
+import { z } from 'zod';
+
+import { getBearingDeg, getDistanceM, normalizeLongitude } from '../geo/geodesy';
+import { positionSchema, type Position } from '../geo/position';
+import { getElapsedS, getSmoothingWeight, interpolatePosition } from './smoothing';
+import { clamp, roundToDecimetre } from './statistics';
+
+const HISTORY_MINUTES = 150;
+const SAMPLE_INTERVAL_S = 5;
+const RECENT_SAMPLE_COUNT = 12;
+
+const FAST_TIME_CONSTANT_S = 6;
+const SLOW_TIME_CONSTANT_S = 90;
+/** Limits how far a GPS jump moves the smoothed distances. */
+const MAX_SPEED_M_PER_S = 0.5;
+const USUAL_POSITION_MINUTES = 30;
+
+/** Someone who carries the phone aft covers this distance within this time. */
+const STEP_DISTANCE_M = 6.5;
+const STEP_DURATION_S = 15;
+
+/** Speed is timed over this distance, which is well above GPS noise. */
+const SPEED_BASELINE_M = 10;
+
+const distanceSampleSchema = z.object({ t: z.number(), distanceM: z.number() });
+
+/** How the boat's distance from the anchor has developed. Lists hold the newest entry first. */
+export const swingHistorySchema = z.object({
+  /** Time of the latest fix. */
+  t: z.number(),
+  fastDistanceM: z.number(),
+  slowDistanceM: z.number(),
+  recentSamples: z.array(distanceSampleSchema),
+  minuteDistancesM: z.array(z.number()),
+  /** Time of the latest sudden outward step. */
+  steppedAt: z.number().nullable(),
+  usualPosition: positionSchema.nullable(),
+  /** Angle at the anchor between the latest minute mean and `usualPosition`. */
+  turnDeg: z.number(),
+});
+
+export type SwingHistory = z.infer<typeof swingHistorySchema>;
+type DistanceSample = z.infer<typeof distanceSampleSchema>;
+
+export function createSwingHistory({ t, distanceM }: DistanceSample): SwingHistory {
+  return {
+    t,
+    fastDistanceM: distanceM,
+    slowDistanceM: distanceM,
+    recentSamples: [],
+    minuteDistancesM: [],
+    steppedAt: null,
+    usualPosition: null,
+    turnDeg: 0,
+  };
+}
+
+/** The newest sample always counts, so that a step is also found at long fix intervals. */
+function isOutwardStep(recentSamples: DistanceSample[], fix: DistanceSample): boolean {
+  return recentSamples.some(
+    (sample, index) =>
+      fix.distanceM - sample.distanceM >= STEP_DISTANCE_M &&
+      (index === 0 || getElapsedS(sample, fix) <= STEP_DURATION_S),
+  );
+}
+
+function addRecentSample(samples: DistanceSample[], fix: DistanceSample): DistanceSample[] {
+  if (samples[0] && getElapsedS(samples[0], fix) < SAMPLE_INTERVAL_S) return samples;
+  const sample = { t: fix.t, distanceM: roundToDecimetre(fix.distanceM) };
+  return [sample, ...samples.slice(0, RECENT_SAMPLE_COUNT - 1)];
+}
+
+export function addSwingFix(history: SwingHistory, fix: DistanceSample): SwingHistory {
+  const elapsedS = getElapsedS(history, fix);
+  const maxChangeM = MAX_SPEED_M_PER_S * elapsedS;
+  const smoothDistance = (previousM: number, timeConstantS: number) => {
+    const changeM = getSmoothingWeight(elapsedS, timeConstantS) * (fix.distanceM - previousM);
+    return previousM + clamp(changeM, -maxChangeM, maxChangeM);
+  };
+  return {
+    ...history,
+    t: fix.t,
+    fastDistanceM: smoothDistance(history.fastDistanceM, FAST_TIME_CONSTANT_S),
+    slowDistanceM: smoothDistance(history.slowDistanceM, SLOW_TIME_CONSTANT_S),
+    recentSamples: addRecentSample(history.recentSamples, fix),
+    steppedAt: isOutwardStep(history.recentSamples, fix) ? fix.t : history.steppedAt,
+  };
+}
+
+export function addSwingMinute(
+  history: SwingHistory,
+  mean: Position,
+  anchor: Position,
+): SwingHistory {
+  const distanceM = roundToDecimetre(getDistanceM(anchor, mean));
+  const usualPosition = history.usualPosition ?? mean;
+  const turnDeg = getBearingDeg(anchor, mean) - getBearingDeg(anchor, usualPosition);
+  const minuteCount = Math.min(history.minuteDistancesM.length + 1, USUAL_POSITION_MINUTES);
+  return {
+    ...history,
+    minuteDistancesM: [distanceM, ...history.minuteDistancesM.slice(0, HISTORY_MINUTES - 1)],
+    usualPosition: interpolatePosition(usualPosition, mean, 1 / minuteCount),
+    turnDeg: Math.abs(normalizeLongitude(turnDeg)),
+  };
+}
+
+/** Speed over the last `SPEED_BASELINE_M` away from the anchor, or null without such a movement. */
+export function getOutwardSpeedMPerS(history: SwingHistory): number | null {
+  const [latest] = history.recentSamples;
+  if (!latest) return null;
+  const minuteSamples = history.minuteDistancesM.map((distanceM, index) => ({
+    t: latest.t - (index + 1) * 60_000,
+    distanceM,
+  }));
+  const start = [...history.recentSamples, ...minuteSamples].find(
+    ({ distanceM }) => latest.distanceM - distanceM >= SPEED_BASELINE_M,
+  );
+  return start ? (latest.distanceM - start.distanceM) / getElapsedS(start, latest) : null;
+}
