@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { ALARM_KINDS, alarmSchema } from '../alarms/alarm';
 import { anchorSetupSchema } from '../anchor/anchorSetup';
 import { positionSchema } from '../geo/position';
+import { MOTIONS } from '../watch/detectionSelectors';
 import {
   batteryPctSchema,
   countSchema,
@@ -50,7 +51,7 @@ export const liveStatusSchema = z.object({
     .array(alarmSchema.extend({ id: idSchema }))
     .max(ALARM_KINDS.length)
     .optional(),
-  motion: z.enum(['settling', 'holding', 'moving']).optional(),
+  motion: z.enum(MOTIONS).optional(),
   driftSpeedMPerS: z.number().nullable().optional(),
   steadyMarginM: z.number().nullable().optional(),
 });

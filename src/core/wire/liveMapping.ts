@@ -33,11 +33,6 @@ export function createLiveStatus(snapshot: WatchSnapshot, sequence: number): Liv
  */
 export function restoreWatchSnapshot(live: LiveStatus, ageMs: number): WatchSnapshot {
   const writtenAtMs = live.watchTimeMs ?? (live.updatedAt ? Date.parse(live.updatedAt) : 0);
-  const motionFields = {
-    motion: live.motion ?? 'settling',
-    driftSpeedMPerS: live.driftSpeedMPerS ?? null,
-    steadyMarginM: live.steadyMarginM ?? null,
-  };
   return {
     sessionId: live.sessionId,
     nowMs: writtenAtMs + ageMs,
@@ -48,7 +43,9 @@ export function restoreWatchSnapshot(live: LiveStatus, ageMs: number): WatchSnap
     accuracyM: live.latestAccuracyM ?? live.accuracyM,
     batteryPct: live.batteryPct,
     alarms: live.alarms ?? [],
-    ...motionFields,
+    motion: live.motion,
+    driftSpeedMPerS: live.driftSpeedMPerS,
+    steadyMarginM: live.steadyMarginM,
   };
 }
 
