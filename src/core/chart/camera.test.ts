@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getDestination, getDistanceM } from '../geo/geodesy';
 import { getMapZoom, panCamera, projectPosition, unprojectPoint, zoomCamera } from './camera';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { ANCHOR, createSetup } from '../../../test/support/fixtures';
 import { getSwingCircle } from '../anchor/swingCircle';

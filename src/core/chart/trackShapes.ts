@@ -1,4 +1,3 @@
-import type { Fix } from '../watch/fix';
 import { projectPosition, type Point, type Viewport } from './camera';
 import type { ChartPalette } from './chartPalette';
 import { createPath, formatPoint, type Shape } from './shapes';
