@@ -4,12 +4,16 @@ import { FakePhone } from '../../../dev/phone/fakePhone';
 
 /** Controls the simulated phone behind a page. Tests operate the app itself through its screens. */
 export class PhoneDriver {
-  constructor(readonly page: Page) {}
+  constructor(
+    readonly page: Page,
+    private readonly apiUrl?: string,
+  ) {}
 
   /** Loads the app with the boat held at the simulation origin and Welcome already completed. */
   async openApp({ path = '/', settings = {}, checks = {}, conditions = {}, simulator = {} } = {}) {
     const defaultChecks = new FakePhone().conditions.getState().checks;
     const initialItems = {
+      ...(this.apiUrl && { apiUrl: this.apiUrl }),
       isPanelToggleHidden: true,
       'phone-1/storage/settings': { version: 1, data: { hasCompletedWelcome: true, ...settings } },
       'phone-1/conditions': { checks: { ...defaultChecks, ...checks }, ...conditions },
@@ -66,6 +70,10 @@ export class PhoneDriver {
 
   getButton(name: string | RegExp) {
     return this.page.getByRole('button', { name, exact: true });
+  }
+
+  getTextbox(name: string) {
+    return this.page.getByRole('textbox', { name, exact: true });
   }
 
   openTab(name: string) {
