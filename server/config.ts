@@ -16,6 +16,7 @@ const environmentSchema = z.object({
     .min(0)
     .default(0)
     .describe('the number of reverse proxies in front of this server'),
+  MAPBOX_TOKEN: z.string().startsWith('pk.').optional().describe('a public Mapbox token (pk.…)'),
 });
 
 type SettingName = keyof typeof environmentSchema.shape;
@@ -30,6 +31,8 @@ export interface ServerConfig {
   /** The interface to listen on. Defaults to all. */
   host?: string;
   trustedProxyCount: number;
+  /** Sent to the browsers that open a share link. Without it, their map shows the grid. */
+  mapboxToken?: string;
 }
 
 /** Throws an error that names every missing or invalid setting, and none of their values. */
@@ -52,5 +55,6 @@ export function readConfig(environment: Record<string, string | undefined>): Ser
     port: result.data.PORT,
     host: result.data.HOST,
     trustedProxyCount: result.data.TRUSTED_PROXY_COUNT,
+    mapboxToken: result.data.MAPBOX_TOKEN,
   };
 }

@@ -10,6 +10,20 @@ CREATE TABLE users (
   created_at timestamptz NOT NULL DEFAULT now()
 );
 
+-- One row for each store subscription. id is Apple's original transaction id or Google's token.
+CREATE TABLE purchases (
+  store text NOT NULL,
+  id text NOT NULL,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  expires_at timestamptz NOT NULL,
+  -- The store's last answer, the last lookup, and the first lookup since then without an answer.
+  verified_at timestamptz NOT NULL DEFAULT now(),
+  checked_at timestamptz NOT NULL DEFAULT now(),
+  unanswered_since timestamptz,
+  PRIMARY KEY (store, id)
+);
+CREATE INDEX ON purchases (user_id);
+
 CREATE TABLE sign_in_codes (
   email text PRIMARY KEY,
   code_hash bytea NOT NULL,

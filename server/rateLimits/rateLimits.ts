@@ -14,6 +14,7 @@ const RATE_LIMITS = {
   signInByEmail: { maxCount: 20, windowS: 3600 },
   signInByIp: { maxCount: 50, windowS: 900 },
   joinByIp: { maxCount: 20, windowS: 900 },
+  purchaseByAccount: { maxCount: 30, windowS: 900 },
 };
 
 type RateLimitName = keyof typeof RATE_LIMITS;

@@ -3,6 +3,7 @@ import type { AlarmReport } from '@core/wire/alarmEvent';
 import type { Boat, BoatRequest, JoinRequest, JoinResult, PrimaryRequest } from '@core/wire/boat';
 import type { LiveStatus, LiveView, LiveWriteResult, Ring } from '@core/wire/live';
 import type { Member, Presence } from '@core/wire/member';
+import type { PurchaseRequest } from '@core/wire/purchase';
 import type { RollCallReport } from '@core/wire/rollCall';
 import type { AnchorSession, SessionEnd, StoredSession } from '@core/wire/session';
 import type { ShareLink, ShareRequest } from '@core/wire/share';
@@ -44,6 +45,8 @@ export interface Backend {
   signOut(call: TokenCall): Promise<void>;
   getAccount(call: TokenCall): Promise<Account>;
   deleteAccount(call: TokenCall): Promise<void>;
+  /** Has the server verify a purchase with its store. Returns the account with its new plan. */
+  submitPurchase(call: TokenCall, request: PurchaseRequest): Promise<Account>;
 
   /** Updates the account's boat if it has one. The caller becomes primary if no device is. */
   createBoat(call: TokenCall, request: BoatRequest): Promise<Boat>;

@@ -43,6 +43,7 @@ const OWNER_METHODS = {
 const ACCOUNT_METHODS = {
   getAccount: [],
   deleteAccount: [],
+  submitPurchase: [{ store: 'google', receipt: 'token' }],
   createBoat: [{ name: 'Renamed' }],
   createShare: [{ sessionId: SESSION_ID }],
   listShares: [],

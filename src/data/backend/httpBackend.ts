@@ -29,6 +29,8 @@ export function createHttpBackend(baseUrl: string): Backend {
     signOut: (call) => requestNoContent(buildRequest(call, 'DELETE', '/auth/session')),
     getAccount: (call) => requestJson(buildRequest(call, 'GET', '/account'), accountSchema),
     deleteAccount: (call) => requestNoContent(buildRequest(call, 'DELETE', '/account')),
+    submitPurchase: (call, body) =>
+      requestJson(buildRequest(call, 'POST', '/account/purchases', body), accountSchema),
 
     createBoat: (call, body) => requestJson(buildRequest(call, 'POST', '/boats', body), boatSchema),
     getBoat: (call) => requestJson(buildBoatRequest(call, 'GET'), boatSchema),

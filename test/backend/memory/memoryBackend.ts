@@ -8,9 +8,11 @@ import {
   signInRequestSchema,
 } from '@core/wire/account';
 import { formatTimestamp } from '@core/wire/fields';
+import { purchaseRequestSchema } from '@core/wire/purchase';
 import { parseRequest } from '@core/wire/refusal';
 import type { Backend, TokenCall } from '@ports/backend';
 
+import { parseDevReceipt } from '../../../dev/billing/devReceipt';
 import { createCode } from '../../../server/secrets';
 import type { BackendFixture } from '../support/scenarios';
 import { createCrewCalls, deleteBoat } from './memoryCrew';
@@ -63,6 +65,19 @@ function createAccountCalls(store: MemoryStore) {
       if (boat) deleteBoat(store, boat);
       store.devices = store.devices.filter((device) => device.user !== user);
       store.users.delete(user.email);
+    },
+    async submitPurchase(call, request) {
+      const { user } = store.authorizeAccount(call);
+      const { receipt } = parseRequest(purchaseRequestSchema, request);
+      const { purchaseId, accountId, until } = parseDevReceipt(receipt);
+      const holder =
+        store.findUser(accountId) ??
+        store.findUser(store.purchaseHolderIds.get(purchaseId)) ??
+        user;
+      if (holder !== user) throwRefusal('purchase_in_use');
+      store.purchaseHolderIds.set(purchaseId, user.id);
+      user.premiumUntil = formatTimestamp(until);
+      return getAccount(call);
     },
   } satisfies Partial<Backend>;
 }

@@ -40,6 +40,7 @@ export class MemoryStore {
   readonly users = new Map<string, User>();
   readonly codes = new Map<string, { code: string; expiresMs: number; attemptCount: number }>();
   readonly boats = new Map<string, BoatRecord>();
+  readonly purchaseHolderIds = new Map<string, string>();
   devices: DeviceRecord[] = [];
 
   constructor(readonly getNowMs: () => number) {}
@@ -57,6 +58,10 @@ export class MemoryStore {
     };
     this.devices.push(device);
     return device;
+  }
+
+  findUser(userId: string | null | undefined): User | undefined {
+    return [...this.users.values()].find((user) => user.id === userId);
   }
 
   requirePremium({ premiumUntil }: User): void {

@@ -2,6 +2,7 @@ import { pino } from 'pino';
 
 import { createHttpBackend } from '@data/backend/httpBackend';
 
+import { createDevPurchaseVerifiers } from '../../../dev/billing/devPurchaseVerifiers';
 import { startSmtpSink, type ReceivedMail } from '../../../dev/server/smtpSink';
 import { readConfig } from '../../../server/config';
 import type { ServerDependencies } from '../../../server/context';
@@ -23,7 +24,11 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const smtpSink = await startSmtpSink((mail) => mails.push(mail));
   const logLines: string[] = [];
   const logger = pino({ level: 'trace' }, { write: (line) => logLines.push(line) });
-  const dependencies = { logger, ...options.dependencies };
+  const dependencies = {
+    logger,
+    purchaseVerifiers: createDevPurchaseVerifiers(),
+    ...options.dependencies,
+  };
   const settings = {
     DATABASE_URL: testDatabase.url,
     SMTP_URL: smtpSink.url,

@@ -1,0 +1,27 @@
+import { RefusalError } from '@core/wire/refusal';
+
+import type {
+  PurchaseVerifier,
+  PurchaseVerifiers,
+  VerifiedPurchase,
+} from '../../server/purchases/purchaseVerifier';
+import { parseDevReceipt } from './devReceipt';
+
+/** Verifiers that believe the receipts of the settable plan. */
+export function createDevPurchaseVerifiers(): PurchaseVerifiers {
+  const purchases = new Map<string, VerifiedPurchase>();
+  const verifier: PurchaseVerifier = {
+    async verifyReceipt(receipt) {
+      const { until, ...ids } = parseDevReceipt(receipt);
+      const purchase = { ...ids, expiresAt: new Date(until) };
+      purchases.set(purchase.purchaseId, purchase);
+      return purchase;
+    },
+    async fetchPurchase(purchaseId) {
+      const purchase = purchases.get(purchaseId);
+      if (!purchase) throw new RefusalError('invalid_purchase');
+      return purchase;
+    },
+  };
+  return { apple: verifier, google: verifier };
+}
