@@ -182,3 +182,17 @@ test('markup and control characters in a name stay text in the GPX', async ({ ph
   expect(track.properties).toMatchObject({ name: '../Cove</name> & "Co"', desc: '<b>Mud</b> ]]>' });
   expect(fileName).toMatch(/^anchor-watch-[\d-]{10}-cove-name-co\.gpx$/);
 });
+
+test('the chart shows a sector only from the time it was set', async ({ phone, page }) => {
+  await holdPositions(phone, [5]);
+  await page.evaluate(() =>
+    window.ridingLight.services.watch.adjust({ sector: { fromDeg: 300, toDeg: 60 } }),
+  );
+  await stopAndOpenSession(phone);
+  const sectorShapes = page.getByTestId(/^chart-.*sector/);
+  await expect(sectorShapes.first()).toBeVisible();
+
+  await phone.getButton(/Watch started/).click();
+
+  await expect(sectorShapes).toHaveCount(0);
+});

@@ -21,7 +21,7 @@ const ALARM_MARK_SIZE = 10;
 const CURSOR_RADIUS = 6;
 const MAX_PLOTTED_FIX_COUNT = 900;
 
-export interface PlotScale {
+interface PlotScale {
   getX(timeMs: number): number;
   getY(distanceM: number): number;
   getTimeMs(x: number): number;
