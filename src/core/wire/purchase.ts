@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+/** The iOS bundle id and the Android package name, as in app.config.ts. */
+export const APP_IDENTIFIER = 'app.ridinglight';
+
 /** The id of the subscription in both stores. */
 export const PREMIUM_PRODUCT_ID = 'app.ridinglight.premium';
 

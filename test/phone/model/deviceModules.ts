@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { MemoryStorage } from '../../support/memoryStorage';
 import type { AppProcess } from './appProcess';
+import { createExpoIap } from './expoIap';
 import { IS_ANDROID, PLATFORM, type PhoneState } from './phoneState';
 
 const BatteryState = { UNPLUGGED: 1, CHARGING: 2, FULL: 3 };
@@ -86,6 +87,7 @@ export function createDeviceModules(state: PhoneState, process: AppProcess) {
     'expo-constants': { default: { expoConfig: { android: { package: 'app.ridinglight' } } } },
     'expo-crypto': { randomUUID },
     'expo-device': { modelName: IS_ANDROID ? 'Pixel' : 'iPhone' },
+    'expo-iap': createExpoIap(IS_ANDROID ? 'android' : 'ios').module,
     'expo-localization': { getLocales: () => [{ measurementSystem: 'metric' }] },
     'expo-keep-awake': process.createNativeCalls({
       activateKeepAwakeAsync() {
