@@ -3,8 +3,11 @@ import { pino } from 'pino';
 import { readConfig } from '../../server/config';
 import { waitForShutdownSignal } from '../../server/shutdownSignal';
 import { startServer } from '../../server/startServer';
+import { createDevPurchaseVerifiers } from '../billing/devPurchaseVerifiers';
 import { createDatabaseIfMissing, getLocalDatabaseUrl } from './localDatabase';
 import { startSmtpSink, type ReceivedMail } from './smtpSink';
+import { TEST_LOGIN_PORT } from './testLogin';
+import { startTestLoginServer } from './testLoginServer';
 
 function printMail({ to, subject, text }: ReceivedMail): void {
   console.log(`Mail to ${to}: ${subject}\n${text}`);
@@ -22,26 +25,31 @@ async function runDevServer(): Promise<void> {
     return;
   }
 
-  const smtpSink = await startSmtpSink(printMail);
-  try {
-    const config = readConfig({
-      PUBLIC_URL: `http://127.0.0.1:${process.env.PORT || 3000}`,
-      ...process.env,
-      DATABASE_URL: databaseUrl,
-      SMTP_URL: smtpSink.url,
-      MAIL_FROM: 'Riding Light <sign-in@example.com>',
-    });
-    const logger = pino({ level: 'warn' });
-    const server = await startServer({ ...config, host: '127.0.0.1' }, { logger });
-    console.log(`Server listening at ${config.publicUrl}. Sign-in mail is printed here.`);
-    await waitForShutdownSignal();
-    await server.close();
-  } finally {
-    await smtpSink.close();
-  }
+  const mails: ReceivedMail[] = [];
+  const smtpSink = await startSmtpSink((mail) => {
+    mails.push(mail);
+    printMail(mail);
+  });
+  const testLoginServer = await startTestLoginServer(mails, TEST_LOGIN_PORT);
+  const config = readConfig({
+    PUBLIC_URL: `http://127.0.0.1:${process.env.PORT || 3000}`,
+    ...process.env,
+    HOST: '127.0.0.1',
+    DATABASE_URL: databaseUrl,
+    SMTP_URL: smtpSink.url,
+    MAIL_FROM: 'Riding Light <sign-in@example.com>',
+  });
+  const server = await startServer(config, {
+    logger: pino({ level: 'warn' }),
+    purchaseVerifiers: createDevPurchaseVerifiers(),
+  });
+  console.log(`Server listening at ${config.publicUrl}. Sign-in mail is printed here.`);
+
+  await waitForShutdownSignal();
+  await Promise.all([server.close(), testLoginServer.close(), smtpSink.close()]);
 }
 
 runDevServer().catch((error: Error) => {
   console.error(error.message);
-  process.exitCode = 1;
+  process.exit(1);
 });
