@@ -15,6 +15,7 @@ import { Chart, type ChartController } from '../chart/Chart';
 import { useLayoutSize } from '../chart/useLayoutSize';
 import { ReadinessButton } from '../readiness/ReadinessButton';
 import { ReadinessNotice } from '../readiness/ReadinessNotice';
+import { ShareButton } from '../share/ShareButton';
 import { WatchHeader } from './WatchHeader';
 import { WatchNotices } from './WatchNotices';
 import { WatchRail } from './WatchRail';
@@ -73,6 +74,7 @@ export function WatchScreen() {
               onToggleHeatmap={() => setShowHeatmap(!showHeatmap)}
             >
               <ReadinessButton />
+              <ShareButton />
             </WatchRail>
           )}
         </View>
