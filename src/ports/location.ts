@@ -6,9 +6,10 @@ export interface LocationRequest {
   /**
    * - `watch`: best accuracy, continues in the background.
    * - `crew`: low power, continues in the background so that a crew phone stays running.
+   * - `test`: like `watch`, for the duration of a test alarm.
    * - `preview`: best accuracy, foreground only.
    */
-  mode: 'watch' | 'crew' | 'preview';
+  mode: 'watch' | 'crew' | 'test' | 'preview';
   intervalS: number;
 }
 

@@ -11,5 +11,5 @@ export function formatDuration(durationMs: number): string {
 
 /** Formats the time of day in the device's locale and time zone. */
 export function formatClockTime(epochMs: number): string {
-  return new Date(epochMs).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
+  return new Date(epochMs).toLocaleTimeString(undefined, { hour: '2-digit', minute: '2-digit' });
 }

@@ -14,12 +14,17 @@ import { RuntimeLock } from './runtimeLock';
 /** The direct feed is reopened when its next fix is overdue by this long. */
 const FEED_TIMEOUT_MS = 10_000;
 
+function getServiceTitle({ mode }: LocationRequest): string {
+  if (mode === 'test') return 'Testing the alarm';
+  return mode === 'crew' ? 'On watch as crew' : 'Anchor watch is on';
+}
+
 function createTaskOptions(request: LocationRequest): LocationTaskOptions {
   return {
     ...createLocationOptions(request),
     foregroundService: {
-      notificationTitle: request.mode === 'crew' ? 'On watch as crew' : 'Anchor watch is on',
-      notificationBody: 'Tap to see how the boat is lying.',
+      notificationTitle: getServiceTitle(request),
+      notificationBody: 'Tap to open Riding Light.',
       killServiceOnDestroy: false,
     },
   };

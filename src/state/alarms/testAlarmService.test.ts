@@ -19,7 +19,7 @@ test('keeps the process running when the phone is locked', () => {
   app.phone.conditions.setState({ isForeground: false });
 
   expect(app.getOutputs()).toMatchObject({
-    locationRequest: { mode: 'watch' },
+    locationRequest: { mode: 'test' },
     isBackgroundTickEnabled: true,
   });
 });

@@ -58,7 +58,7 @@ export class TestAlarmService {
     outputs.setRequest('test', {
       alerts: alert ? [alert] : [],
       // Background location keeps the process and its ticks running on a locked phone.
-      location: { mode: 'watch', intervalS: settings.store.getState().intervalS },
+      location: { mode: 'test', intervalS: settings.store.getState().intervalS },
       watchdogDelayMs: null,
     });
     this.store.setState({ countdownMs: alert ? null : alarm.soundsAt - monotonicMs });
