@@ -44,7 +44,7 @@ module.exports = {
     {
       ...nodeProject,
       displayName: 'server',
-      testMatch: ['<rootDir>/{server,test/backend}/**/*.test.ts'],
+      testMatch: ['<rootDir>/{server,test/backend,test/sync}/**/*.test.ts'],
     },
     {
       ...nativeProject,

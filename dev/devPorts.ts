@@ -6,12 +6,20 @@ import { createBrowserSiren } from './phone/browserSiren';
 import { createBrowserStorage } from './phone/browserStorage';
 import { createFakeDevicePorts } from './phone/fakeDevicePorts';
 import { createFakeOutputPorts } from './phone/fakeOutputPorts';
+import { createNetworkPorts } from './push/fakeNetwork';
 import type { Simulator } from './simulation/simulator';
+
+/** Browser tests name their own server in localStorage. */
+function getApiUrl(): string {
+  const storedUrl = JSON.parse(localStorage.getItem('apiUrl') ?? 'null') as string | null;
+  return storedUrl ?? (process.env.EXPO_PUBLIC_API_URL || 'http://localhost:3000');
+}
 
 export function createDevPorts({ phone, clock }: Simulator, phoneId: string): Ports {
   return {
     ...createFakeDevicePorts(phone, `Phone ${phoneId}`),
     ...createFakeOutputPorts(phone, clock),
+    ...createNetworkPorts(phone, getApiUrl()),
     clock,
     siren: createBrowserSiren(phone),
     storage: createBrowserStorage(`phone-${phoneId}/storage`),

@@ -1,3 +1,5 @@
+import { createHttpBackend } from '@data/backend/httpBackend';
+import { ServerPushGateway } from '@data/push/serverPushGateway';
 import { createMapboxBaseMap } from '@lib/map/mapboxBaseMap';
 import { createPhonePorts } from '@lib/phonePorts';
 import type { BaseMap } from '@ports/baseMap';
@@ -13,4 +15,13 @@ function createBaseMap(): BaseMap | null {
   });
 }
 
-export const services = startServices({ ...createPhonePorts(), baseMap: createBaseMap() });
+// Without an address every request fails as unreachable, and the local watch is unaffected.
+const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+const backend = createHttpBackend(apiUrl);
+
+export const services = startServices({
+  ...createPhonePorts(),
+  backend,
+  pushGateway: new ServerPushGateway(apiUrl, backend),
+  baseMap: createBaseMap(),
+});

@@ -1,7 +1,9 @@
 import type { AlarmNotifier, Reminders, Siren, Vibrator, Watchdog } from './alarmOutput';
+import type { Backend } from './backend';
 import type { BaseMap } from './baseMap';
 import type { Device, DeviceChecks } from './device';
 import type { Compass, LocationSource } from './location';
+import type { PushGateway } from './pushGateway';
 import type { Sharing } from './sharing';
 import type { KeyValueStore, SecretStore } from './storage';
 import type { AppLifecycle, Clock, Ticker } from './time';
@@ -23,6 +25,8 @@ export interface Ports {
   storage: KeyValueStore;
   secrets: SecretStore;
   sharing: Sharing;
+  backend: Backend;
+  pushGateway: PushGateway;
   /** Null when the build has no map token. The chart then shows its grid. */
   baseMap: BaseMap | null;
 }

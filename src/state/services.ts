@@ -2,13 +2,22 @@ import { runGuarded } from '@core/runtime/runGuarded';
 import { SessionRepository } from '@data/history/sessionRepository';
 import type { Ports } from '@ports/ports';
 
+import { createNetworkServices } from './account/networkServices';
 import { TestAlarmService } from './alarms/testAlarmService';
 import { AnchorDraftService } from './anchor/anchorDraftService';
 import { createCoreServices } from './coreServices';
+import { createCrewServices } from './crew/crewServices';
 import { HistoryService } from './history/historyService';
 import { LiveTrackService } from './history/liveTrackService';
 import { SessionListService } from './history/sessionListService';
 import { ReadinessService } from './readiness/readinessService';
+
+function waitForForeground({ lifecycle }: Ports): Promise<void> {
+  return new Promise((resolve) => {
+    if (lifecycle.isForeground()) resolve();
+    else lifecycle.subscribe((isForeground) => isForeground && resolve());
+  });
+}
 
 /** Builds and starts the app's state. An entry point calls it once, before anything renders. */
 export function startServices(ports: Ports) {
@@ -19,19 +28,29 @@ export function startServices(ports: Ports) {
   const sessionRepository = new SessionRepository(core.documents, () => ports.device.createUuid());
   const history = new HistoryService(core, sessionRepository);
   const sessionList = new SessionListService(sessionRepository, history);
-  const liveTrack = new LiveTrackService(core, sessionRepository);
+  const network = createNetworkServices(core, readiness);
+  const crewServices = createCrewServices(network, history);
+  const { crew, syncQueue } = crewServices;
+  const liveTrack = new LiveTrackService(core, sessionRepository, crew);
 
   async function loadStoredState(): Promise<void> {
-    await core.settings.load();
+    const settingsLoaded = core.settings.load();
+    const crewLoaded = runGuarded('crew.load', () => crew.load());
+    void runGuarded('syncQueue.load', () => syncQueue.load());
+    await settingsLoaded;
     await core.watch.load();
+    // Idle outputs would stop a crew watch's location, which cannot restart in the background.
+    if (!core.watch.store.getState().state) {
+      await Promise.race([crewLoaded, waitForForeground(ports)]);
+    }
     core.outputs.start();
     core.inputs.start();
     void runGuarded('resumeDeletions', () => sessionRepository.resumeDeletions());
   }
 
   return {
-    ...core,
-    readiness,
+    ...network,
+    ...crewServices,
     anchorDraft,
     testAlarm,
     history,

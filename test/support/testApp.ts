@@ -7,6 +7,9 @@ import { startServices } from '@state/services';
 import { createFakeDevicePorts } from '../../dev/phone/fakeDevicePorts';
 import { createFakeOutputPorts } from '../../dev/phone/fakeOutputPorts';
 import { FakePhone } from '../../dev/phone/fakePhone';
+import { connectBackend } from '../../dev/push/fakeNetwork';
+import { LocalPushGateway } from '../../dev/push/localPushGateway';
+import { createMemoryBackend } from '../backend/memory/memoryBackend';
 import { ANCHOR, START_TIME_MS } from './fixtures';
 import { MemoryStorage } from './memoryStorage';
 
@@ -15,14 +18,23 @@ export async function startTestApp({
   storage = new MemoryStorage(),
   secrets = new MemoryStorage(),
   wallMs = START_TIME_MS,
-  portOverrides = {} as Partial<Ports>,
+  isForeground = true,
+  /** Phones that are given the same `server` share one backend. */
+  server = createMemoryBackend(),
+  portOverrides = {} as Partial<Ports> | ((phone: FakePhone) => Partial<Ports>),
 } = {}) {
   const phone = new FakePhone();
+  phone.conditions.setState({ isForeground });
   const time = { wallMs, monotonicMs: 0 };
   const clock = { read: () => ({ ...time }) };
+  const outputPorts = createFakeOutputPorts(phone, clock);
+  const backend = connectBackend(phone, server.backend);
+  const pushGateway = new LocalPushGateway(backend, outputPorts.reminders);
   const services = startServices({
     ...createFakeDevicePorts(phone, 'Test phone'),
-    ...createFakeOutputPorts(phone, clock),
+    ...outputPorts,
+    backend,
+    pushGateway,
     clock,
     storage,
     secrets,
@@ -31,7 +43,7 @@ export async function startTestApp({
       shareFile: async ({ content }) => phone.outputs.setState({ sharedText: content }),
     },
     baseMap: null,
-    ...portOverrides,
+    ...(typeof portOverrides === 'function' ? portOverrides(phone) : portOverrides),
   });
   await services.loaded;
   await flushPromises();
@@ -55,15 +67,29 @@ export async function startTestApp({
   }
 
   /** Starts a new process over the same storage. */
-  function restartApp(downtimeS = 0) {
+  function restartApp(downtimeS = 0, { isForeground = true } = {}) {
     return startTestApp({
       storage,
       secrets,
       wallMs: time.wallMs + downtimeS * 1000,
+      isForeground,
+      server,
       portOverrides,
     });
   }
 
   const getOutputs = phone.outputs.getState;
-  return { services, phone, storage, secrets, time, getOutputs, advanceTime, sendFix, restartApp };
+  return {
+    services,
+    phone,
+    server,
+    pushGateway,
+    storage,
+    secrets,
+    time,
+    getOutputs,
+    advanceTime,
+    sendFix,
+    restartApp,
+  };
 }

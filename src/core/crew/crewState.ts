@@ -1,0 +1,71 @@
+import { z } from 'zod';
+
+import {
+  resumeClock,
+  watchClockSchema,
+  type ClockReading,
+  type WatchClock,
+} from '../watch/watchClock';
+import { liveViewSchema, ringSchema } from '../wire/live';
+import { crewNoticeSchema } from './crewNotice';
+import type { Membership } from './identity';
+
+/** This phone's own Silence or Acknowledge of one ring. */
+const ringResponseSchema = ringSchema.extend({
+  /** End of the snooze, or null for an acknowledgement. */
+  resumeAt: z.number().nullable(),
+});
+
+/** All times are `clock.nowMs` values of this phone. */
+export const crewStateSchema = z.object({
+  clock: watchClockSchema,
+  /** The membership that the state belongs to. Both are null on a solo phone. */
+  boatId: z.string().nullable(),
+  deviceId: z.string().nullable(),
+  view: liveViewSchema.nullable(),
+  viewReceivedAt: z.number(),
+  /** Whether `view` describes this phone's own watch, which needs no second alarm. */
+  isOwnWatch: z.boolean(),
+  /** Whether the phone receives the boat's status. */
+  isListening: z.boolean(),
+  /** Whether the phone keeps running in the background for the boat's watch. */
+  isOnWatch: z.boolean(),
+  /** Set by the user, until the app is next opened. */
+  isOffWatch: z.boolean(),
+  isLapsed: z.boolean(),
+  /** An outdated `view` sounds nothing before this time, so that a poll can replace it first. */
+  graceUntil: z.number(),
+  responses: z.array(ringResponseSchema),
+  notice: crewNoticeSchema.nullable(),
+});
+
+export type RingResponse = z.infer<typeof ringResponseSchema>;
+export type CrewState = z.infer<typeof crewStateSchema>;
+
+export function createCrewState(clock: WatchClock, membership: Membership | null): CrewState {
+  return {
+    clock,
+    boatId: membership?.boat.id ?? null,
+    deviceId: membership?.deviceId ?? null,
+    view: null,
+    viewReceivedAt: clock.nowMs,
+    isOwnWatch: false,
+    isListening: false,
+    isOnWatch: false,
+    isOffWatch: false,
+    isLapsed: false,
+    graceUntil: 0,
+    responses: [],
+    notice: null,
+  };
+}
+
+/** Adapts a stored state to a new process. A start on screen counts as opening the app. */
+export function resumeCrewState(
+  state: CrewState,
+  reading: ClockReading,
+  isForeground: boolean,
+): CrewState {
+  const isOffWatch = state.isOffWatch && !isForeground;
+  return { ...state, clock: resumeClock(state.clock, reading), isListening: false, isOffWatch };
+}

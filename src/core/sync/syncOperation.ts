@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+import { alarmEventSchema } from '../wire/alarmEvent';
+import { anchorSessionSchema, sessionEndSchema } from '../wire/session';
+
+const sessionId = z.string();
+const shareId = z.string();
+
+/** A write to the account's boat. Each one is idempotent. */
+export const syncOperationSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('putSession'), sessionId, session: anchorSessionSchema }),
+  z.object({ type: z.literal('reportAlarm'), sessionId, alarm: alarmEventSchema }),
+  z.object({ type: z.literal('endSession'), sessionId, end: sessionEndSchema }),
+  z.object({ type: z.literal('deleteSession'), sessionId }),
+  z.object({ type: z.literal('createShare'), sessionId, shareId }),
+  z.object({ type: z.literal('revokeShare'), shareId }),
+]);
+
+export type SyncOperation = z.infer<typeof syncOperationSchema>;
+
+/** A newer operation replaces a queued one with the same key. */
+export function getOperationKey(operation: SyncOperation): string {
+  if ('shareId' in operation) return `share/${operation.shareId}`;
+  if (operation.type === 'reportAlarm') return `alarm/${operation.alarm.id}`;
+  return `${operation.type}/${operation.sessionId}`;
+}
+
+export function getOperationSessionId(operation: SyncOperation): string | null {
+  return 'sessionId' in operation ? operation.sessionId : null;
+}
+
+/** Starts or stops the sound on crew phones. */
+export function isUrgent({ type }: SyncOperation): boolean {
+  return type === 'reportAlarm' || type === 'endSession';
+}
+
+/** Ends or removes something on the server. It needs neither premium nor the primary role. */
+export function isRetraction({ type }: SyncOperation): boolean {
+  return type === 'endSession' || type === 'deleteSession' || type === 'revokeShare';
+}
+
+export function requiresPrimaryRole({ type }: SyncOperation): boolean {
+  return type === 'putSession' || type === 'reportAlarm';
+}

@@ -1,0 +1,14 @@
+import { crewStateSchema, type CrewState } from '@core/crew/crewState';
+import { syncQueueSchema, type SyncQueue } from '@core/sync/syncQueue';
+
+import type { DocumentDefinition } from '../documentStore';
+
+export const syncQueueDocument: DocumentDefinition<SyncQueue> = {
+  key: 'syncQueue',
+  schema: syncQueueSchema,
+};
+
+export const crewDocument: DocumentDefinition<CrewState> = {
+  key: 'crew',
+  schema: crewStateSchema,
+};

@@ -1,0 +1,113 @@
+import { createStore } from 'zustand/vanilla';
+
+import {
+  codeRequestSchema,
+  signInRequestSchema,
+  type Account,
+  type User,
+} from '@core/wire/account';
+import type { Boat } from '@core/wire/boat';
+import { parseRequest } from '@core/wire/refusal';
+
+import type { CoreServices } from '../coreServices';
+import { PeriodicRequest } from '../sync/periodicRequest';
+import type { ApiClient } from './apiClient';
+import type { IdentityService } from './identityService';
+import { ignoreRequestError, isRefusal } from './requestErrors';
+
+const REFRESH_INTERVAL_MS = 60_000;
+const REVOCATION_RETRY_INTERVAL_MS = 15_000;
+
+interface AccountState {
+  /** The last known user. Null while signed out. */
+  user: User | null;
+  /** The boat that the account owns, whether or not this phone is a member of it. */
+  boat: Boat | null;
+}
+
+/** Signing in and out. Show a rejection of any method with `describeRequestError`. */
+export class AccountService {
+  readonly store = createStore<AccountState>(() => ({ user: null, boat: null }));
+  /** Tokens of sign-outs that have not reached the server. */
+  private readonly unrevokedTokens = new Set<string>();
+  private readonly periodicRefresh: PeriodicRequest;
+  private readonly revocationRetry: PeriodicRequest;
+
+  constructor(
+    private readonly core: CoreServices,
+    private readonly identity: IdentityService,
+    private readonly api: ApiClient,
+  ) {
+    this.periodicRefresh = new PeriodicRequest(core.ports.clock);
+    this.revocationRetry = new PeriodicRequest(core.ports.clock);
+    identity.store.subscribe(({ account }, previous) => {
+      if (account === previous.account) return;
+      this.store.setState({ user: account?.user ?? null, boat: account?.boat ?? null });
+    });
+    core.inputs.subscribe(() => this.sendDueRequests());
+  }
+
+  async requestCode(email: string): Promise<void> {
+    const request = parseRequest(codeRequestSchema, { email });
+    await this.api.callAnonymously((backend, call) => backend.requestCode(call, request));
+  }
+
+  async signIn(email: string, code: string): Promise<void> {
+    const deviceName = this.core.ports.device.name;
+    const request = parseRequest(signInRequestSchema, { email, code, deviceName });
+    const { token, ...account } = await this.api.callAnonymously((backend, call) =>
+      backend.signIn(call, request),
+    );
+    this.identity.setToken('account', token);
+    this.identity.setAccount(account);
+  }
+
+  /** Takes effect at once and never rejects. The local watch and History stay. */
+  async signOut(): Promise<void> {
+    const token = this.identity.getToken('account');
+    if (token) this.unrevokedTokens.add(token);
+    this.identity.setAccount(null);
+    await this.revokeTokens().catch(ignoreRequestError);
+  }
+
+  async deleteAccount(): Promise<void> {
+    await this.api.callAsAccount((backend, call) => backend.deleteAccount(call));
+    // Removing the boat first discards its queued writes, which a sign-out keeps.
+    this.identity.setOwnBoat(null);
+    this.identity.setAccount(null);
+  }
+
+  async refreshAccount(): Promise<void> {
+    const previous = this.identity.store.getState().account;
+    const account = await this.api.callAsAccount((backend, call) => backend.getAccount(call));
+    if (this.identity.store.getState().account === previous) this.applyAccount(account);
+  }
+
+  /** Adopts an account that the server returned, unless this phone has signed out since. */
+  applyAccount(account: Account): void {
+    const current = this.identity.store.getState().account;
+    if (current?.deviceId === account.deviceId) this.identity.setAccount(account);
+  }
+
+  private sendDueRequests(): void {
+    if (this.unrevokedTokens.size > 0) {
+      this.revocationRetry.runIfDue(REVOCATION_RETRY_INTERVAL_MS, () => this.revokeTokens());
+    }
+    if (this.core.inputs.store.getState().isForeground && this.identity.getToken('account')) {
+      this.periodicRefresh.runIfDue(REFRESH_INTERVAL_MS, () => this.refreshAccount());
+    } else {
+      this.periodicRefresh.reset();
+    }
+  }
+
+  private async revokeTokens(): Promise<void> {
+    for (const token of this.unrevokedTokens) {
+      try {
+        await this.api.callAnonymously((backend, call) => backend.signOut({ ...call, token }));
+      } catch (error) {
+        if (!isRefusal(error, 'unauthorized')) throw error;
+      }
+      this.unrevokedTokens.delete(token);
+    }
+  }
+}
