@@ -10,6 +10,7 @@ import { addBoatRoutes } from '../boats/boatRoutes';
 import type { ServerContext } from '../context';
 import { addLiveRoutes } from '../live/liveRoutes';
 import { addMemberRoutes } from '../members/memberRoutes';
+import { addPublicPageRoutes } from '../publicPage/publicPageRoutes';
 import { addRollCallRoutes } from '../rollCalls/rollCallRoutes';
 import { addSessionRoutes } from '../sessions/sessionRoutes';
 import { addShareRoutes } from '../shares/shareRoutes';
@@ -26,6 +27,9 @@ export function createApp(context: ServerContext): Express {
 
   // The live routes take nearly all of the traffic, so they are matched before any middleware.
   addLiveRoutes(app, context);
+
+  // The public page precedes CORS, as no other site needs to read it.
+  addPublicPageRoutes(app, context);
 
   app.use(cors({ maxAge: PREFLIGHT_MAX_AGE_S }));
   addAlarmRoutes(app, context);
