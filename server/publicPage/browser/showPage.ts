@@ -40,6 +40,7 @@ function announceState(): void {
 /** Shows `page` as it stands now. Its template holds the regions for an expired position. */
 export function showPage(page: ReceivedPage): void {
   const { content } = page;
+  document.title = content.title;
   const layout = content.querySelector('main')?.className;
   if (document.querySelector('main')?.className !== layout) replaceElement('main', content);
 
