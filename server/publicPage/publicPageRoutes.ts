@@ -1,3 +1,4 @@
+import compression from 'compression';
 import { Router, type ErrorRequestHandler, type Express, type Response } from 'express';
 
 import { unitSystemSchema } from '@core/units/length';
@@ -51,7 +52,7 @@ export function addPublicPageRoutes(app: Express, context: ServerContext): void 
   };
 
   const router = Router();
-  router.use(createHeaderMiddleware(script, Boolean(mapboxToken)));
+  router.use(compression(), createHeaderMiddleware(script, Boolean(mapboxToken)));
   router.get('/:token', async ({ params: { token }, query }, response, next) => {
     const watch = TOKEN_PATTERN.test(token) && (await findSharedWatch(database, token));
     if (!watch) return next();
@@ -66,7 +67,7 @@ export function addPublicPageRoutes(app: Express, context: ServerContext): void 
   app.use('/s', router);
 
   for (const [fileName, body] of Object.entries(files)) {
-    app.get(`${assetRoute}/${fileName}`, (_request, response) => {
+    app.get(`${assetRoute}/${fileName}`, compression(), (_request, response) => {
       response.type(fileName).set('Cache-Control', ASSET_CACHE_CONTROL).send(body);
     });
   }

@@ -14,6 +14,8 @@ import { CSS_CHART_PALETTE } from './pageTheme';
 /** The chart is drawn at about a phone's width, and the browser scales it. */
 const CHART_SIZE = { width: 400, height: 400 };
 const VIEW_BOX = `0 0 ${CHART_SIZE.width} ${CHART_SIZE.height}`;
+/** Keeps the scale bar off the circle, and a boat at the edge whole. */
+const FIT_INSETS = { top: 12, right: 16, bottom: 28, left: 16 };
 /** Tiles overlap by this many points, which hides their antialiased edges. */
 const TILE_OVERLAP = 1;
 
@@ -29,7 +31,7 @@ function createScene({ snapshot, state, isPositionCurrent }: PublicSummary): Cha
 }
 
 function fitViewport(scene: ChartScene): Viewport {
-  return { ...fitCamera(scene, CHART_SIZE), ...CHART_SIZE };
+  return { ...fitCamera(scene, CHART_SIZE, { insets: FIT_INSETS }), ...CHART_SIZE };
 }
 
 function renderAttributes(attributes: Record<string, string | number>): Markup[] {

@@ -1,6 +1,6 @@
 import { html, Markup } from './markup';
 
-const NO_SCRIPT_RELOAD_INTERVAL_S = 20;
+const NO_SCRIPT_RELOAD_INTERVAL_S = 15;
 
 export interface PageContent {
   title: string;

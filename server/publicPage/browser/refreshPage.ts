@@ -17,7 +17,7 @@ function updateDocument(): void {
   document.getElementById('offline-notice')?.toggleAttribute('hidden', !isOffline);
 }
 
-/** Rejects for a server error, and for a page of any other origin, such as a proxy's. */
+/** Rejects for a server error, and for a foreign page, such as that of a marina's Wi-Fi. */
 async function fetchPage() {
   const requestTime = { epochMs: Date.now(), monotonicMs: performance.now() };
   const response = await fetch(location.href, { signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) });

@@ -20,7 +20,7 @@ export interface PublicSummary {
 
 const EXPLANATIONS: Record<Exclude<PublicState, 'alarm'>, string> = {
   starting: 'The watch has started and is waiting for a good GPS position.',
-  armed: 'The anchor watch is running, with no drag alarm.',
+  armed: 'The watch is on, with no drag alarm.',
   warning: 'The anchor may be dragging. The boat has moved in a way that a swing doesn’t explain.',
   stale: 'The boat has no accurate GPS position. It may have moved since it was last seen.',
   link_lost: 'The boat has gone quiet. It may have no signal, and it may have moved since.',
@@ -41,7 +41,7 @@ function explainAlarm({ alarms }: WatchSnapshot, isPositionCurrent: boolean): st
   const dragAlarm = alarms.find(({ kind }) => kind === 'drag');
   if (!dragAlarm) return 'The boat has left its safe area.';
   return dragAlarm.isCauseActive
-    ? `${getAlarmTitle(dragAlarm)}. The alarm has been raised on board.`
+    ? `${getAlarmTitle(dragAlarm)}. The alarm went off.`
     : 'The boat left its safe area and is back inside.';
 }
 
