@@ -24,3 +24,19 @@ it('names an invalid setting without its value', () => {
     /^SMTP_URL is invalid: expected an smtp:\/\/ or smtps:\/\/ URL\.$/,
   );
 });
+
+it('has no store credentials and refuses test purchases by default', () => {
+  expect(readConfig(SETTINGS).stores).toEqual({ acceptsTestPurchases: false });
+});
+
+it('names the rest of an incomplete set of Apple settings', () => {
+  expect(() => readConfig({ ...SETTINGS, APPLE_KEY_ID: 'key-id' })).toThrow(
+    'APPLE_ISSUER_ID is not set',
+  );
+});
+
+it('refuses a secret Mapbox token, which the public page would expose', () => {
+  expect(() => readConfig({ ...SETTINGS, MAPBOX_TOKEN: 'sk.secret' })).toThrow(
+    'MAPBOX_TOKEN is invalid',
+  );
+});

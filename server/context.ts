@@ -9,8 +9,6 @@ import type { PurchaseVerifiers } from './purchases/purchaseVerifier';
 export interface ServerDependencies {
   logger: Logger;
   purchaseVerifiers?: PurchaseVerifiers;
-  /** Called before a user is refused premium. Resolves to a renewed expiry time, or null. */
-  findRenewal?(userId: string, database: Database): Promise<Date | null>;
 }
 
 export interface ServerContext extends ServerDependencies {

@@ -1,11 +1,18 @@
+import { AppStoreServerAPIClient } from '@apple/app-store-server-library';
 import { pino } from 'pino';
 
 import { readConfig } from './config';
+import { createStoreVerifiers } from './purchases/storeVerifiers';
 import { waitForShutdownSignal } from './shutdownSignal';
 import { startServer } from './startServer';
 
 async function runServer(): Promise<void> {
-  const server = await startServer(readConfig(process.env), { logger: pino() });
+  const config = readConfig(process.env);
+  const purchaseVerifiers = createStoreVerifiers(config.stores, {
+    AppleApiClient: AppStoreServerAPIClient,
+    fetchFromGoogle: fetch,
+  });
+  const server = await startServer(config, { logger: pino(), purchaseVerifiers });
   await waitForShutdownSignal();
   await server.close();
 }

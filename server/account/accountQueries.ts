@@ -18,16 +18,6 @@ export async function getAccount(
   return { user, deviceId, boat: await findOwnedBoat(database, userId) };
 }
 
-/** Never shortens the plan. Returns whether the user has premium afterwards. */
-export async function extendPremium(database: Queryable, userId: string, until: Date) {
-  const [row] = await database.query<{ isPremium: boolean }>(
-    `UPDATE users SET premium_until = greatest(premium_until, $2) WHERE id = $1
-     RETURNING premium_until > now() AS "isPremium"`,
-    [userId, until],
-  );
-  return row?.isPremium ?? false;
-}
-
 export async function deleteUser(database: Queryable, userId: string) {
   await database.query(
     `WITH deleted AS (DELETE FROM users WHERE id = $1 RETURNING email)

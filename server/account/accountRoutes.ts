@@ -5,6 +5,7 @@ import { deleteBoat } from '../boats/boatQueries';
 import { changeBoat } from '../boats/boatTransaction';
 import type { ServerContext } from '../context';
 import { sendJson } from '../http/response';
+import { findRenewal } from '../purchases/findRenewal';
 import { addPurchaseRoutes } from '../purchases/purchaseRoutes';
 import { deleteUser, getAccount } from './accountQueries';
 
@@ -14,6 +15,7 @@ export function addAccountRoutes(app: Express, context: ServerContext): void {
 
   app.get('/account', async (request, response) => {
     const { userId, deviceId } = await authorizeAccount(context, request, 'free');
+    await findRenewal(context, userId);
     sendJson(response, await getAccount(database, userId, deviceId));
   });
 

@@ -5,8 +5,7 @@ import type { ServerContext } from '../context';
 import { describeError } from '../logging';
 import type { PurchaseVerifier, VerifiedPurchase } from './purchaseVerifier';
 
-/** Shorter than the app's request timeout, because a status write can wait for this call. */
-const STORE_TIMEOUT_MS = 4000;
+export const STORE_TIMEOUT_MS = 8000;
 
 /** Runs `call` on the verifier of `store`. Rejects only with a `RefusalError`. */
 export async function callStore(

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import type { Backend } from '@ports/backend';
 
+import { formatDevReceipt, type DevPurchase } from '../../../dev/billing/devReceipt';
+
 /** What both the test server and the in-memory backend offer to a test. */
 export interface BackendFixture {
   backend: Backend;
@@ -28,6 +30,12 @@ export function getWrongCode(code: string): string {
 export async function signIn(fixture: BackendFixture, email = createEmail()) {
   const { token, deviceId } = await fixture.backend.signIn({}, await requestCode(fixture, email));
   return { email, token, deviceId };
+}
+
+/** A request that only the dev verifier accepts. */
+export function createDevPurchase(fields: Partial<DevPurchase> = {}) {
+  const purchase = { purchaseId: randomUUID(), accountId: null, until: FUTURE_DATE.getTime() };
+  return { store: 'google', receipt: formatDevReceipt({ ...purchase, ...fields }) } as const;
 }
 
 /** A premium account whose device is the primary of a new boat. */

@@ -1,0 +1,11 @@
+const RENEWAL_MARGIN_MS = 3_600_000;
+
+/**
+ * Reconciles a store's status with its expiry time. A revoked purchase can keep a future expiry,
+ * and an active one can have a past expiry while its renewal is being charged.
+ */
+export function getEntitlementEnd(isEntitled: boolean, expiryMs: number): Date {
+  const nowMs = Date.now();
+  if (!isEntitled) return new Date(Math.min(expiryMs, nowMs));
+  return new Date(expiryMs > nowMs ? expiryMs : nowMs + RENEWAL_MARGIN_MS);
+}
