@@ -34,9 +34,7 @@ function padFractions(text: string): string {
   );
 }
 
-/** Reads latitude then longitude in degrees, degrees and minutes, or degrees, minutes and seconds. */
-export function parseCoordinates(text: string): Position | null {
-  if (text.length > MAX_COORDINATES_LENGTH) return null;
+function convertCoordinates(text: string): Position | null {
   const normalizedText = padFractions(normalizePunctuation(text));
   try {
     const { decimalLatitude, decimalLongitude } = convert(normalizedText, DECIMAL_PLACE_COUNT);
@@ -51,4 +49,19 @@ export function parseCoordinates(text: string): Position | null {
   } catch {
     return null;
   }
+}
+
+/** The library rejects a longitude of 180°, so it is parsed as 179° and then restored. */
+function convertAntimeridianCoordinates(text: string): Position | null {
+  const shiftedText = text.replace(NUMBER_PATTERN, (number) => number.replace(/^180\b/, '179'));
+  // The library also needs a fraction on degrees that no minutes follow.
+  const position = convertCoordinates(shiftedText.replace(/\b179(?=\D*$)/, '179.0'));
+  if (!position || Math.abs(position.lon) !== 179) return null;
+  return { lat: position.lat, lon: Math.sign(position.lon) * 180 };
+}
+
+/** Reads latitude then longitude in degrees, degrees and minutes, or degrees, minutes and seconds. */
+export function parseCoordinates(text: string): Position | null {
+  if (text.length > MAX_COORDINATES_LENGTH) return null;
+  return convertCoordinates(text) ?? convertAntimeridianCoordinates(text);
 }
