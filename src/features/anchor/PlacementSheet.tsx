@@ -64,7 +64,6 @@ export function PlacementSheet({ placement }: { placement: PlacementForm }) {
 
   return (
     <>
-      {' '}
       <Sheet
         title="Place the anchor"
         subtitle={<DraftStatus />}

@@ -1,14 +1,18 @@
+import { useIsFocused } from 'expo-router';
 import {
   createContext,
   useCallback,
   useContext,
   useEffect,
+  useEffectEvent,
   useRef,
   useState,
   type ReactNode,
 } from 'react';
 import {
+  BackHandler,
   Keyboard,
+  Platform,
   ScrollView,
   StyleSheet,
   TextInput,
@@ -33,10 +37,11 @@ interface SheetProps {
   title: string;
   subtitle?: ReactNode;
   closeLabel: string;
+  /** Called by the close button and by Android's Back button. */
   onClose: () => void;
   /** Stays visible while the content scrolls or is collapsed. */
   footer: ReactNode;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 type MeasurableView = Pick<View, 'measureLayout'>;
@@ -77,6 +82,20 @@ function useScrollIntoView() {
   return { scrollRef, contentRef, scrollProps, scrollIntoView };
 }
 
+/** Subscribes once per focus, so that a dialog or alarm that opens later takes precedence. */
+function useAndroidBackButton(onPress: () => void): void {
+  const isFocused = useIsFocused();
+  const handlePress = useEffectEvent(onPress);
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !isFocused) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handlePress();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isFocused]);
+}
+
 /** Scrolls the surrounding sheet to `children` when they appear or change size. */
 export function ScrollIntoView({ children }: { children: ReactNode }) {
   const scrollIntoView = useContext(ScrollIntoViewContext);
@@ -97,6 +116,7 @@ export function Sheet({ title, subtitle, closeLabel, onClose, footer, children }
   const windowHeight = useWindowDimensions().height;
   const [isExpanded, setIsExpanded] = useState(true);
   const { scrollRef, contentRef, scrollProps, scrollIntoView } = useScrollIntoView();
+  const hasContent = children !== undefined;
   const maxHeight = Math.max(
     MIN_CONTENT_HEIGHT,
     Math.min(windowHeight - RESERVED_HEIGHT, windowHeight * MAX_CONTENT_HEIGHT_RATIO),
@@ -112,6 +132,8 @@ export function Sheet({ title, subtitle, closeLabel, onClose, footer, children }
     onClose();
   }
 
+  useAndroidBackButton(closeSheet);
+
   return (
     <View
       role="dialog"
@@ -126,16 +148,18 @@ export function Sheet({ title, subtitle, closeLabel, onClose, footer, children }
             </Text>
             {subtitle}
           </View>
-          <RoundButton
-            isPlain
-            icon={isExpanded ? 'chevron-down' : 'chevron-up'}
-            label={isExpanded ? 'Hide the fields' : 'Show the fields'}
-            onPress={() => setIsExpanded(!isExpanded)}
-          />
+          {hasContent && (
+            <RoundButton
+              isPlain
+              icon={isExpanded ? 'chevron-down' : 'chevron-up'}
+              label={isExpanded ? 'Hide the fields' : 'Show the fields'}
+              onPress={() => setIsExpanded(!isExpanded)}
+            />
+          )}
           <RoundButton isPlain icon="close" label={closeLabel} onPress={closeSheet} />
         </View>
       </GestureDetector>
-      {isExpanded && (
+      {hasContent && isExpanded && (
         <ScrollView
           ref={scrollRef}
           {...scrollProps}
