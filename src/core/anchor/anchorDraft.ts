@@ -11,6 +11,7 @@ import {
   type AnchorForm,
 } from './anchorForm';
 import { setupValuesSchema, type AnchorSetup, type SetupValues } from './anchorSetup';
+import type { Zones } from './zoneEdit';
 
 const UNARMED_REMINDER_DELAY_MS = 5 * 60_000;
 /** A boat at one knot moves 5 m in this time. */
@@ -77,6 +78,21 @@ export function updateDraftForm(
   const form = { ...draft.form, ...patch };
   const values = parseAnchorForm(form, units).values ?? draft.values;
   return { ...draft, form: syncHiddenFields(form, values), values, isEdited: true };
+}
+
+/** Unlike `updateDraftForm`, this updates `values` even while a length field has an error. */
+export function updateDraftZones(draft: AnchorDraft, zones: Partial<Zones>): AnchorDraft {
+  return {
+    ...draft,
+    form: { ...draft.form, ...zones },
+    values: { ...draft.values, ...zones },
+    isEdited: true,
+  };
+}
+
+/** The last valid values at the draft's position. Null while it has no position. */
+export function getDraftSetup({ anchor, values }: AnchorDraft): AnchorSetup | null {
+  return anchor && { ...values, anchor };
 }
 
 /** Time until a drop counts as left unarmed. Zero once it does. */

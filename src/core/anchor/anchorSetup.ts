@@ -15,6 +15,7 @@ export const SETUP_RANGES = {
 
 export const SCOPE_PRESETS = [3, 5, 7] as const;
 export const MAX_KEEP_OUT_AREA_COUNT = 8;
+export const MIN_KEEP_OUT_VERTEX_COUNT = 3;
 export const MAX_KEEP_OUT_VERTEX_COUNT = 24;
 
 function createLengthSchema(field: keyof typeof SETUP_RANGES) {
@@ -30,7 +31,10 @@ export const sectorSchema = z.object({
 });
 
 /** Polygon vertices. The last vertex connects to the first. */
-export const keepOutAreaSchema = z.array(positionSchema).min(3).max(MAX_KEEP_OUT_VERTEX_COUNT);
+export const keepOutAreaSchema = z
+  .array(positionSchema)
+  .min(MIN_KEEP_OUT_VERTEX_COUNT)
+  .max(MAX_KEEP_OUT_VERTEX_COUNT);
 
 export const anchorSetupSchema = z.object({
   anchor: positionSchema,

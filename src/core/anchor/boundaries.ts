@@ -25,8 +25,10 @@ export function getSectorWidthDeg({ fromDeg, toDeg }: Sector): number {
   return normalizeBearing(toDeg - fromDeg) || 360;
 }
 
-function getSectorExcessM(sector: Sector, bearingDeg: number, distanceM: number): number {
-  const clockwiseDeg = normalizeBearing(bearingDeg - sector.fromDeg);
+/** Distance by which `position` is outside `sector`. Zero or negative when it is not outside. */
+export function getSectorExcessM(sector: Sector, anchor: Position, position: Position): number {
+  const distanceM = getDistanceM(anchor, position);
+  const clockwiseDeg = normalizeBearing(getBearingDeg(anchor, position) - sector.fromDeg);
   const outsideDeg = Math.min(clockwiseDeg - getSectorWidthDeg(sector), 360 - clockwiseDeg);
   if (outsideDeg <= 0) return 0;
   const edgeDistanceM = distanceM * Math.sin(toRadians(Math.min(outsideDeg, 90)));
@@ -39,8 +41,7 @@ export function findBreach(setup: AnchorSetup, position: Position): Breach | nul
   let worst: Breach = { boundary: 'circle', excessM: distanceM - getSwingCircle(setup).limitM };
 
   if (setup.sector) {
-    const bearingDeg = getBearingDeg(setup.anchor, position);
-    const excessM = getSectorExcessM(setup.sector, bearingDeg, distanceM);
+    const excessM = getSectorExcessM(setup.sector, setup.anchor, position);
     if (excessM > worst.excessM) worst = { boundary: 'sector', excessM };
   }
   for (const area of setup.keepOut) {

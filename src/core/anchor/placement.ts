@@ -49,7 +49,7 @@ function resolveBearing(
   units: UnitSystem,
 ): PlacementResult {
   if (!boat) {
-    const method = 'A bearing needs a good GPS position. Wait for one, or type coordinates.';
+    const method = 'A bearing needs a good GPS position. Without one, type coordinates.';
     return { anchor: null, errors: { method } };
   }
   const bearing = parseBearing(form.bearingText);

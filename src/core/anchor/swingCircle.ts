@@ -31,3 +31,11 @@ export function getSwingCircle(setup: SetupValues): SwingCircle {
   const bufferM = setup.manualBufferM ?? Math.max(MIN_AUTO_BUFFER_M, radiusM * AUTO_BUFFER_RATIO);
   return { radiusM, bufferM, limitM: radiusM + bufferM };
 }
+
+/** The distance at which a running watch rings: the circle's limit plus the margin of Steady GPS. */
+export function getEffectiveLimitM(watch: {
+  setup: SetupValues;
+  steadyMarginM?: number | null;
+}): number {
+  return getSwingCircle(watch.setup).limitM + (watch.steadyMarginM ?? 0);
+}

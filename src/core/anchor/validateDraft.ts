@@ -47,7 +47,7 @@ export function validateDraft(
       .map(([, label]) => label.toLowerCase());
     return { error: `Check the ${invalidLabels.join(' and the ')}.` };
   }
-  if (!anchor) return { error: 'The anchor has no position. Wait for GPS or type coordinates.' };
+  if (!anchor) return { error: 'The anchor has no position. It needs GPS or coordinates.' };
 
   const setup = { ...values, anchor };
   const breachMessage = boat && getBreachMessage(setup, boat, units);

@@ -5,7 +5,7 @@ export interface ReadinessProblem {
   summary: string;
   explanation: string;
   /** Null when only the user can resolve the problem. `target` is what the button resolves. */
-  action: { label: string; target: DeviceCheck | 'alertSettings' } | null;
+  action: { label: string; target: DeviceCheck | 'alertSettings' | 'steadyGps' } | null;
 }
 
 interface ProblemText extends Omit<ReadinessProblem, 'action'> {
@@ -83,6 +83,11 @@ const PROBLEM_TEXTS: Record<DeviceCheck, ProblemText> = {
 export function describeFailedCheck(check: DeviceCheck): ReadinessProblem {
   const { actionLabel, ...text } = PROBLEM_TEXTS[check];
   return { ...text, action: { label: actionLabel, target: check } };
+}
+
+/** The reason why the phone delivers no position at all while the app is open, if there is one. */
+export function findLocationAccessProblem(results: DeviceCheckResults): ReadinessProblem | null {
+  return findCheckProblem(['location', 'locationServices'], results);
 }
 
 /** Describes the first of `checks` that fails. */

@@ -97,3 +97,12 @@ test('an idle chart shows only problems with access to location', () => {
     { summary: 'Location is switched off' },
   ]);
 });
+
+test('jumpy GPS fails a line until Steady GPS is on', () => {
+  expect(getSummaries({ isGpsJumpy: true })).toEqual(['GPS is jumpy here']);
+  expect(getSummaries({ isGpsJumpy: true, settings: { steadyGps: true } })).toEqual([]);
+});
+
+test('jumpy GPS is not repeated as a standing notice on the chart', () => {
+  expect(getChartProblems(createLines({ isGpsJumpy: true }), true)).toEqual([]);
+});

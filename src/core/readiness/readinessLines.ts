@@ -3,10 +3,12 @@ import { formatDistance } from '../units/length';
 import type { BatteryReading } from '../watch/watchEvent';
 import { describeFailedCheck, findCheckProblem, type ReadinessProblem } from './checkProblems';
 import { findBlockingCheck, type DeviceCheck, type DeviceCheckResults } from './deviceChecks';
+import { STEADY_GPS_TRADE_OFF } from './steadyGpsOffer';
 
 export type ReadinessLineId =
   | 'location'
   | 'gps'
+  | 'steadyGps'
   | 'alerts'
   | 'notifications'
   | 'volume'
@@ -25,9 +27,13 @@ export interface ReadinessInputs {
   results: DeviceCheckResults;
   /** Accuracy of the current fix, or null without one. */
   accuracyM: number | null;
+  isGpsJumpy: boolean;
   battery: BatteryReading;
   settings: Settings;
 }
+
+/** The chart has its own displays for GPS quality and disabled alerts. */
+const LINES_WITH_OWN_DISPLAY: ReadinessLineId[] = ['gps', 'steadyGps', 'alerts'];
 
 const DEVICE_LINES: { id: ReadinessLineId; passingText: string; checks: DeviceCheck[] }[] = [
   {
@@ -53,7 +59,8 @@ function createLocationLine({ results }: ReadinessInputs): ReadinessLine {
   };
 }
 
-function createGpsLine({ results, accuracyM, settings }: ReadinessInputs): ReadinessLine {
+function createGpsLine(inputs: ReadinessInputs): ReadinessLine {
+  const { results, accuracyM, isGpsJumpy, settings } = inputs;
   const advice = 'Put the phone under a hatch or by a window, where it can see the sky.';
   const servicesProblem = findCheckProblem(['locationServices'], results);
   if (servicesProblem || accuracyM === null) {
@@ -70,9 +77,20 @@ function createGpsLine({ results, accuracyM, settings }: ReadinessInputs): Readi
   };
   return {
     id: 'gps',
-    passingText: `GPS is good here: ±${accuracy}`,
+    passingText: isGpsJumpy ? `GPS reports ±${accuracy}` : `GPS is good here: ±${accuracy}`,
     problem: accuracyM > settings.accuracyThresholdM ? poorFixProblem : null,
   };
+}
+
+function createSteadyGpsLines({ isGpsJumpy, settings }: ReadinessInputs): ReadinessLine[] {
+  const line = { id: 'steadyGps', passingText: 'Steady GPS is on' } as const;
+  if (settings.steadyGps) return [{ ...line, problem: null }];
+  const problem: ReadinessProblem = {
+    summary: 'GPS is jumpy here',
+    explanation: STEADY_GPS_TRADE_OFF,
+    action: { label: 'Switch on Steady GPS', target: 'steadyGps' },
+  };
+  return isGpsJumpy ? [{ ...line, problem }] : [];
 }
 
 function createAlertsLine({ settings }: ReadinessInputs): ReadinessLine {
@@ -116,6 +134,7 @@ export function createReadinessLines(inputs: ReadinessInputs): ReadinessLine[] {
   return [
     createLocationLine(inputs),
     createGpsLine(inputs),
+    ...createSteadyGpsLines(inputs),
     createAlertsLine(inputs),
     ...createDeviceLines(inputs),
     createChargerLine(inputs),
@@ -136,8 +155,7 @@ export function isArmingBlocked(lines: ReadinessLine[]): boolean {
 
 function isShownOnChart({ id, problem }: ReadinessLine, isWatching: boolean): boolean {
   const isLocationUnavailable = id === 'location' || problem?.action?.target === 'locationServices';
-  // The chart has its own displays for GPS quality and disabled alerts.
-  return isLocationUnavailable || (isWatching && id !== 'gps' && id !== 'alerts');
+  return isLocationUnavailable || (isWatching && !LINES_WITH_OWN_DISPLAY.includes(id));
 }
 
 /** While idle, these are only the problems that concern access to location. */

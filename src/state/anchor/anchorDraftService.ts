@@ -4,13 +4,16 @@ import {
   applyLateFix,
   createAdjustmentDraft,
   createDropDraft,
+  getDraftSetup,
   getReminderDelayMs,
   moveDraftAnchor,
   updateDraftForm,
+  updateDraftZones,
   type AnchorDraft,
 } from '@core/anchor/anchorDraft';
 import type { AnchorForm } from '@core/anchor/anchorForm';
 import type { AnchorSetup } from '@core/anchor/anchorSetup';
+import { createKeepOutEdit } from '@core/anchor/keepOutEdit';
 import type { PlacementForm } from '@core/anchor/placement';
 import {
   createInitialValues,
@@ -18,13 +21,16 @@ import {
   rememberedLengthsSchema,
   type RememberedLengths,
 } from '@core/anchor/rememberedLengths';
+import { createSectorEdit } from '@core/anchor/sectorEdit';
 import { validateDraft } from '@core/anchor/validateDraft';
+import { applyZoneEdit, findZoneError, type ZoneEdit, type Zones } from '@core/anchor/zoneEdit';
 import type { Position } from '@core/geo/position';
 import type { Fix } from '@core/watch/fix';
 import { anchorDraftDocument, rememberedLengthsDocument } from '@data/anchorDocuments';
 
 import type { CoreServices } from '../coreServices';
 import type { WatchTransition } from '../watch/watchService';
+import { AnchorOfferService } from './anchorOfferService';
 import { ApproachRecorder } from './approachRecorder';
 import { UnarmedReminder } from './unarmedReminder';
 
@@ -34,15 +40,25 @@ interface AnchorDraftState {
   validationError: string | null;
   /** Set while the user positions the anchor by bearing, track or coordinates. */
   placement: PlacementForm | null;
+  isZoneListOpen: boolean;
+  /** Set while the user draws a zone. */
+  zoneEdit: ZoneEdit | null;
 }
 
-const CLOSED_STATE: AnchorDraftState = { draft: null, validationError: null, placement: null };
+const CLOSED_STATE: AnchorDraftState = {
+  draft: null,
+  validationError: null,
+  placement: null,
+  isZoneListOpen: false,
+  zoneEdit: null,
+};
 
 /** Holds the setup between Drop anchor and Arm, and between Adjust and Apply. */
 export class AnchorDraftService {
   readonly store = createStore<AnchorDraftState>(() => CLOSED_STATE);
   readonly approach: ApproachRecorder;
   readonly reminder: UnarmedReminder;
+  readonly anchorOffer: AnchorOfferService;
   private rememberedLengths: RememberedLengths | null = null;
   /** Monotonic milliseconds. */
   private fixReceivedAt = 0;
@@ -50,6 +66,7 @@ export class AnchorDraftService {
   constructor(private readonly services: CoreServices) {
     this.approach = new ApproachRecorder(services);
     this.reminder = new UnarmedReminder(services);
+    this.anchorOffer = new AnchorOfferService(services.watch);
     services.watch.subscribeToTransitions((transition) => this.handleWatchTransition(transition));
     services.position.store.subscribe(({ fix }) => fix && this.handleFix(fix));
     void this.loadDocuments();
@@ -88,14 +105,50 @@ export class AnchorDraftService {
     this.store.setState({ placement });
   }
 
+  setZoneListOpen(isZoneListOpen: boolean): void {
+    if (this.store.getState().draft) this.store.setState({ isZoneListOpen });
+  }
+
+  updateZones(zones: Partial<Zones>): void {
+    const { draft } = this.store.getState();
+    if (draft) this.setDraft(updateDraftZones(draft, zones));
+  }
+
+  startSectorEdit(): void {
+    const setup = this.getSetup();
+    if (setup) this.setZoneEdit(createSectorEdit(setup, this.getBoatFix()));
+  }
+
+  startKeepOutEdit(areaIndex: number): void {
+    const setup = this.getSetup();
+    if (setup) this.setZoneEdit(createKeepOutEdit(setup, areaIndex, this.getBoatFix()));
+  }
+
+  setZoneEdit(zoneEdit: ZoneEdit | null): void {
+    this.store.setState({ zoneEdit });
+  }
+
+  /** Copies the edited zone into the draft, unless the zone is invalid. */
+  confirmZoneEdit(): void {
+    const { draft, zoneEdit } = this.store.getState();
+    if (!draft?.anchor || !zoneEdit) return;
+    if (findZoneError(zoneEdit, draft.anchor, this.getBoatFix()) !== null) return;
+    this.updateZones(applyZoneEdit(draft.values, zoneEdit));
+    this.setZoneEdit(null);
+  }
+
+  /** The fix that a draft is validated against. A running watch uses its last, even a stale one. */
+  getBoatFix(): Fix | null {
+    const watchFix = this.services.watch.store.getState().state?.acceptedFix;
+    return watchFix ?? this.approach.store.getState().boatFix;
+  }
+
   /** Returns the draft's setup, or null after publishing `validationError`. */
   validateDraft(): AnchorSetup | null {
     const { draft } = this.store.getState();
     if (!draft) return null;
     const { units } = this.services.settings.store.getState();
-    // A running watch judges an adjustment against its last accepted fix, even a stale one.
-    const watchFix = this.services.watch.store.getState().state?.acceptedFix;
-    const result = validateDraft(draft, watchFix ?? this.approach.store.getState().boatFix, units);
+    const result = validateDraft(draft, this.getBoatFix(), units);
     this.store.setState({ validationError: result.error ?? null });
     return result.value ?? null;
   }
@@ -159,6 +212,11 @@ export class AnchorDraftService {
   private setDraft(draft: AnchorDraft): void {
     this.store.setState({ draft, validationError: null });
     if (draft.kind === 'drop') void this.services.documents.write(anchorDraftDocument, draft);
+  }
+
+  private getSetup(): AnchorSetup | null {
+    const { draft } = this.store.getState();
+    return draft && getDraftSetup(draft);
   }
 
   private isWatchRunning(): boolean {

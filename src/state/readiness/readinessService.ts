@@ -7,6 +7,7 @@ import { runGuarded } from '@core/runtime/runGuarded';
 import { Throttle } from '@core/runtime/throttle';
 
 import type { CoreServices } from '../coreServices';
+import { SteadyGpsAdvisor } from './steadyGpsAdvisor';
 
 const POLL_INTERVAL_MS = 3000;
 
@@ -14,10 +15,12 @@ const POLL_INTERVAL_MS = 3000;
 export class ReadinessService {
   /** `results` is null until the first read. */
   readonly store = createStore<{ results: DeviceCheckResults | null }>(() => ({ results: null }));
+  readonly steadyGps: SteadyGpsAdvisor;
   private readonly poll = new Throttle(POLL_INTERVAL_MS);
 
   constructor(private readonly services: CoreServices) {
     const { inputs, ports } = services;
+    this.steadyGps = new SteadyGpsAdvisor(services);
     inputs.subscribe(() => {
       if (!inputs.store.getState().isForeground) return;
       if (this.poll.tryAcquire(ports.clock.read().monotonicMs)) void this.refreshResults();
@@ -38,6 +41,7 @@ export class ReadinessService {
     return createReadinessLines({
       results: this.store.getState().results ?? {},
       accuracyM: position.store.getState().fix?.accuracyM ?? null,
+      isGpsJumpy: this.steadyGps.store.getState().isGpsJumpy,
       battery: inputs.store.getState().battery,
       settings: settings.store.getState(),
     });
