@@ -10,8 +10,10 @@ function describeReadiness(lines: ReadinessLine[]): string {
   if (isArmingBlocked(lines)) {
     return 'Not yet. The watch cannot be armed until precise location is always allowed.';
   }
-  const failingCount = getFailingLines(lines).length;
-  if (failingCount === 0) return 'Yes. This phone is ready to wake you.';
+  const failingLines = getFailingLines(lines);
+  if (failingLines.length === 0) return 'Yes. This phone is ready to wake you.';
+  const failingCount = failingLines.filter(({ id }) => id !== 'steadyGps').length;
+  if (failingCount === 0) return 'This phone is ready, but it may wake you for nothing.';
   const subject = failingCount === 1 ? 'One thing' : `${failingCount} things`;
   return `${subject} could keep this phone from waking you.`;
 }
