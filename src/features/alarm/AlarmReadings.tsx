@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import type { Alert } from '@core/alarms/alert';
+import { formatDriftSpeed } from '@core/anchor/driftSpeed';
 import { isFixCurrent } from '@core/chart/watchBoat';
 import { getBearingDeg } from '@core/geo/geodesy';
 import { getStaleTimeoutMs } from '@core/settings/settings';
@@ -38,7 +39,7 @@ function formatDrift(driftDeg: number): string {
 
 export function AlarmReadings({ alert, watch }: { alert: Alert; watch: WatchSnapshot }) {
   const settings = useSettings();
-  const { fix, setup } = watch;
+  const { fix, setup, driftSpeedMPerS = null } = watch;
   const isCurrent = isFixCurrent(watch, getStaleTimeoutMs(settings));
   return (
     <View style={styles.readings}>
@@ -51,6 +52,9 @@ export function AlarmReadings({ alert, watch }: { alert: Alert; watch: WatchSnap
           />
           <Reading label="Drift" value={formatDrift(getBearingDeg(setup.anchor, fix))} />
         </>
+      )}
+      {isCurrent && driftSpeedMPerS !== null && (
+        <Reading label="Drift speed" value={formatDriftSpeed(driftSpeedMPerS, settings.units)} />
       )}
       <Reading label="First rang" value={formatClockTime(alert.firedAt)} />
     </View>
