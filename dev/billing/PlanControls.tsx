@@ -1,9 +1,9 @@
 import { useStore } from 'zustand';
 
 import { ControlGroup, Options, Toggle } from '../panel/controls';
-import type { PurchaseOutcome, SettableBilling } from './settableBilling';
+import type { PaymentOutcome, SettableBilling } from './settableBilling';
 
-const OUTCOMES: Record<string, PurchaseOutcome> = {
+const OUTCOMES: Record<string, PaymentOutcome> = {
   Succeeds: 'purchased',
   'Is cancelled': 'cancelled',
   'Stays pending': 'pending',

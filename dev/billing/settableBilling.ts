@@ -11,13 +11,13 @@ import { formatDevReceipt, type DevPurchase } from './devReceipt';
 const OFFER: Offer = { price: '£19.99', periodUnit: 'year', periodCount: 1 };
 const PERIOD_MS = 365 * 24 * 3_600_000;
 
-export type PurchaseOutcome = 'purchased' | 'cancelled' | 'pending' | 'failed';
+export type PaymentOutcome = 'purchased' | 'cancelled' | 'pending' | 'failed';
 
 interface SettableBillingState {
   purchase: DevPurchase | null;
   /** The account of the payment that awaits approval. */
   pendingAccountId: string | null;
-  nextOutcome: PurchaseOutcome;
+  nextOutcome: PaymentOutcome;
   isReachable: boolean;
   finishedTransactionIds: string[];
 }

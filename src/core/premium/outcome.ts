@@ -1,0 +1,16 @@
+/**
+ * How a purchase or a restore ended.
+ * - `confirmed`: the server has recorded a running plan.
+ * - `unconfirmed`: the store has the purchase, and the server has not accepted it yet.
+ * - `in_use`: the purchase serves another account.
+ * - `not_found`: the store account has no running subscription.
+ */
+export type PurchaseOutcome =
+  | 'confirmed'
+  | 'unconfirmed'
+  | 'in_use'
+  | 'not_found'
+  | 'cancelled'
+  | 'pending'
+  | 'unreachable'
+  | 'failed';
