@@ -36,7 +36,7 @@ export function startServices(ports: Ports) {
   async function loadStoredState(): Promise<void> {
     const settingsLoaded = core.settings.load();
     const crewLoaded = runGuarded('crew.load', () => crew.load());
-    void runGuarded('syncQueue.load', () => syncQueue.load());
+    const queueLoaded = runGuarded('syncQueue.load', () => syncQueue.load());
     await settingsLoaded;
     await core.watch.load();
     // Idle outputs would stop a crew watch's location, which cannot restart in the background.
@@ -45,7 +45,10 @@ export function startServices(ports: Ports) {
     }
     core.outputs.start();
     core.inputs.start();
-    void runGuarded('resumeDeletions', () => sessionRepository.resumeDeletions());
+    void runGuarded('resumeDeletions', async () => {
+      await Promise.all([crewLoaded, queueLoaded]);
+      await sessionRepository.resumeDeletions();
+    });
   }
 
   return {

@@ -34,11 +34,6 @@ export function isUrgent({ type }: SyncOperation): boolean {
   return type === 'reportAlarm' || type === 'endSession';
 }
 
-/** Ends or removes something on the server. It needs neither premium nor the primary role. */
-export function isRetraction({ type }: SyncOperation): boolean {
-  return type === 'endSession' || type === 'deleteSession' || type === 'revokeShare';
-}
-
 export function requiresPrimaryRole({ type }: SyncOperation): boolean {
   return type === 'putSession' || type === 'reportAlarm';
 }

@@ -59,7 +59,7 @@ export class ServerPushGateway implements PushGateway {
 
   maintainConnection(elapsedMs: number): void {
     this.elapsedMs = elapsedMs;
-    if (!this.credentials || elapsedMs < this.deadlineMs) return;
+    if (!this.baseUrl || !this.credentials || elapsedMs < this.deadlineMs) return;
     if (this.socket) this.scheduleReconnect();
     else this.openSocket(this.credentials);
   }

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { AnchorSetup } from '@core/anchor/anchorSetup';
 import { getRunningView, hasOpenSession } from '@core/crew/crewSelectors';
 import { getMembership, type Identity } from '@core/crew/identity';
 import { assessTakeover, type Takeover } from '@core/crew/takeover';
@@ -114,23 +115,25 @@ export class BoatService {
 
   /** Also takes over a running watch, with the same anchor and circle. */
   async makePrimary(): Promise<void> {
-    const { api, watch } = this.services;
+    const { api, account } = this.services;
     const view = await this.readOtherWatch();
     const runningView = getRunningView(view);
     if (runningView) {
-      await this.assertCanKeepWatch();
+      // Armed before the claim, which can take effect even though its response is lost.
+      await this.startLocalWatch(restoreWatchSnapshot(runningView, runningView.ageMs).setup);
     } else if (hasOpenSession(view)) {
       // Its primary has signed out. With a new primary it would look like a running watch.
       await api.callAsOwner((backend, call) => backend.endSession(call, view.sessionId, {}));
     }
     const request = { expectedPrimaryDeviceId: view?.primaryDeviceId };
-    const boat = await api.callAsOwner((backend, call) => backend.claimPrimary(call, request));
-    if (runningView) {
-      const { setup } = restoreWatchSnapshot(runningView, runningView.ageMs);
-      if (watch.store.getState().state) watch.adjust(setup);
-      else watch.arm(setup);
+    try {
+      this.adoptOwnBoat(
+        await api.callAsOwner((backend, call) => backend.claimPrimary(call, request)),
+      );
+    } catch (error) {
+      account.refreshAccount().catch(ignoreRequestError);
+      throw error;
     }
-    this.adoptOwnBoat(boat);
   }
 
   /** The view of the account's boat, or null if it shows this phone's own watch. */
@@ -140,13 +143,16 @@ export class BoatService {
     return view.sessionId === watch.store.getState().state?.sessionId ? null : view;
   }
 
-  private async assertCanKeepWatch(): Promise<void> {
-    const { readiness } = this.services;
+  private async startLocalWatch(setup: AnchorSetup): Promise<void> {
+    const { readiness, watch } = this.services;
     await readiness.refreshResults();
     const check = findBlockingCheck(readiness.store.getState().results ?? {});
-    if (!check) return;
-    const { summary, explanation } = describeFailedCheck(check);
-    throw new RefusalError('forbidden', `${summary}. ${explanation}`);
+    if (check) {
+      const { summary, explanation } = describeFailedCheck(check);
+      throw new RefusalError('forbidden', `${summary}. ${explanation}`);
+    }
+    if (watch.store.getState().state) watch.adjust(setup);
+    else watch.arm(setup);
   }
 
   private adoptOwnBoat(boat: Boat): void {

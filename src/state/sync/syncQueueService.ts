@@ -3,12 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { isPrimaryDevice, type Identity } from '@core/crew/identity';
 import { Emitter } from '@core/runtime/emitter';
 import { getBackoffMs } from '@core/sync/backoff';
-import {
-  isRetraction,
-  isUrgent,
-  requiresPrimaryRole,
-  type SyncOperation,
-} from '@core/sync/syncOperation';
+import { isUrgent, requiresPrimaryRole, type SyncOperation } from '@core/sync/syncOperation';
 import {
   createSyncQueue,
   enqueueOperation,
@@ -105,13 +100,11 @@ export class SyncQueueService {
   private isSendable(operation: SyncOperation): boolean {
     const { identity, ports } = this.services;
     const dueAt = this.retries.get(operation)?.dueAt ?? -Infinity;
-    return (
-      identity.getToken('account') !== null &&
-      (isRetraction(operation) || !identity.store.getState().isLapsed) &&
-      !this.activeOperations.has(operation) &&
-      ports.clock.read().monotonicMs >= dueAt &&
-      !hasQueuedPrerequisite(this.store.getState(), operation)
-    );
+    const isDue = ports.clock.read().monotonicMs >= dueAt && !this.activeOperations.has(operation);
+    if (!isDue || !identity.getToken('account')) return false;
+    // A lapse holds back the rows, and nothing may wait behind them.
+    if (identity.store.getState().isLapsed) return !requiresPrimaryRole(operation);
+    return !hasQueuedPrerequisite(this.store.getState(), operation);
   }
 
   private sendDueOperations(): void {
