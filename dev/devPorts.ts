@@ -1,5 +1,6 @@
 import type { Ports } from '@ports/ports';
 
+import { createDevBilling } from './billing/devBilling';
 import { createDevBaseMap } from './chart/devBaseMap';
 import { createBrowserSharing } from './phone/browserSharing';
 import { createBrowserSiren } from './phone/browserSiren';
@@ -15,7 +16,8 @@ function getApiUrl(): string {
   return storedUrl ?? (process.env.EXPO_PUBLIC_API_URL || 'http://localhost:3000');
 }
 
-export function createDevPorts({ phone, clock }: Simulator, phoneId: string): Ports {
+export function createDevPorts(simulator: Simulator, phoneId: string) {
+  const { phone, clock } = simulator;
   return {
     ...createFakeDevicePorts(phone, `Phone ${phoneId}`),
     ...createFakeOutputPorts(phone, clock),
@@ -25,6 +27,7 @@ export function createDevPorts({ phone, clock }: Simulator, phoneId: string): Po
     storage: createBrowserStorage(`phone-${phoneId}/storage`),
     secrets: createBrowserStorage(`phone-${phoneId}/secrets`),
     sharing: createBrowserSharing(phone),
+    billing: createDevBilling(simulator, phoneId),
     baseMap: createDevBaseMap(phone),
-  };
+  } satisfies Ports;
 }

@@ -1,5 +1,6 @@
 import { createHttpBackend } from '@data/backend/httpBackend';
 import { ServerPushGateway } from '@data/push/serverPushGateway';
+import { createStoreBilling } from '@lib/billing/storeBilling';
 import { createMapboxBaseMap } from '@lib/map/mapboxBaseMap';
 import { createPhonePorts } from '@lib/phonePorts';
 import type { BaseMap } from '@ports/baseMap';
@@ -23,5 +24,6 @@ export const services = startServices({
   ...createPhonePorts(),
   backend,
   pushGateway: new ServerPushGateway(apiUrl, backend),
+  billing: createStoreBilling(),
   baseMap: createBaseMap(),
 });

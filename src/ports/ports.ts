@@ -1,6 +1,7 @@
 import type { AlarmNotifier, Reminders, Siren, Vibrator, Watchdog } from './alarmOutput';
 import type { Backend } from './backend';
 import type { BaseMap } from './baseMap';
+import type { Billing } from './billing';
 import type { Device, DeviceChecks } from './device';
 import type { Compass, LocationSource } from './location';
 import type { PushGateway } from './pushGateway';
@@ -27,6 +28,7 @@ export interface Ports {
   sharing: Sharing;
   backend: Backend;
   pushGateway: PushGateway;
+  billing: Billing;
   /** Null when the build has no map token. The chart then shows its grid. */
   baseMap: BaseMap | null;
 }

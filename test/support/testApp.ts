@@ -4,6 +4,7 @@ import { getDestination } from '@core/geo/geodesy';
 import type { Ports } from '@ports/ports';
 import { startServices } from '@state/services';
 
+import { SettableBilling } from '../../dev/billing/settableBilling';
 import { createFakeDevicePorts } from '../../dev/phone/fakeDevicePorts';
 import { createFakeOutputPorts } from '../../dev/phone/fakeOutputPorts';
 import { FakePhone } from '../../dev/phone/fakePhone';
@@ -21,6 +22,7 @@ export async function startTestApp({
   isForeground = true,
   /** Phones that are given the same `server` share one backend. */
   server = createMemoryBackend(),
+  billingState = {} as Partial<ReturnType<SettableBilling['state']['getState']>>,
   portOverrides = {} as Partial<Ports> | ((phone: FakePhone) => Partial<Ports>),
 } = {}) {
   const phone = new FakePhone();
@@ -30,11 +32,14 @@ export async function startTestApp({
   const outputPorts = createFakeOutputPorts(phone, clock);
   const backend = connectBackend(phone, server.backend);
   const pushGateway = new LocalPushGateway(backend, outputPorts.reminders);
+  const billing = new SettableBilling(phone, clock);
+  billing.state.setState(billingState);
   const services = startServices({
     ...createFakeDevicePorts(phone, 'Test phone'),
     ...outputPorts,
     backend,
     pushGateway,
+    billing,
     clock,
     storage,
     secrets,
@@ -74,6 +79,7 @@ export async function startTestApp({
       wallMs: time.wallMs + downtimeS * 1000,
       isForeground,
       server,
+      billingState: billing.state.getState(),
       portOverrides,
     });
   }
@@ -84,6 +90,7 @@ export async function startTestApp({
     phone,
     server,
     pushGateway,
+    billing,
     storage,
     secrets,
     time,
