@@ -12,6 +12,8 @@ import type { Membership } from './identity';
 
 /** This phone's own Silence or Acknowledge of one ring. */
 const ringResponseSchema = ringSchema.extend({
+  /** Not always a UUID: the link-lost alert has a fixed id. */
+  alarmId: z.string(),
   /** End of the snooze, or null for an acknowledgement. */
   resumeAt: z.number().nullable(),
 });
