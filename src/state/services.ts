@@ -10,7 +10,9 @@ import { createCrewServices } from './crew/crewServices';
 import { HistoryService } from './history/historyService';
 import { LiveTrackService } from './history/liveTrackService';
 import { SessionListService } from './history/sessionListService';
+import { PremiumService } from './premium/premiumService';
 import { ReadinessService } from './readiness/readinessService';
+import { ShareService } from './share/shareService';
 
 function waitForForeground({ lifecycle }: Ports): Promise<void> {
   return new Promise((resolve) => {
@@ -32,6 +34,8 @@ export function startServices(ports: Ports) {
   const crewServices = createCrewServices(network, history);
   const { crew, syncQueue } = crewServices;
   const liveTrack = new LiveTrackService(core, sessionRepository, crew);
+  const premium = new PremiumService(network, ports.billing);
+  const share = new ShareService(network, crewServices);
 
   async function loadStoredState(): Promise<void> {
     const settingsLoaded = core.settings.load();
@@ -59,6 +63,8 @@ export function startServices(ports: Ports) {
     history,
     sessionList,
     liveTrack,
+    premium,
+    share,
     loaded: loadStoredState(),
   };
 }
