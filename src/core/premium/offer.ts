@@ -5,3 +5,10 @@ export interface Offer {
   periodUnit: 'day' | 'week' | 'month' | 'year';
   periodCount: number;
 }
+
+/** For example `£19.99 a year` or `£6.99 every 3 months`. */
+export function formatOffer({ price, periodUnit, periodCount }: Offer): string {
+  return periodCount === 1
+    ? `${price} a ${periodUnit}`
+    : `${price} every ${periodCount} ${periodUnit}s`;
+}

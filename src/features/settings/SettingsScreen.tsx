@@ -6,12 +6,14 @@ import { LinkRow } from '@ui/components/Row';
 import { Screen } from '@ui/components/Screen';
 import { Section } from '@ui/components/Section';
 
+import { AccountRow } from './AccountRow';
 import { AlertsSection } from './AlertsSection';
 import { AnchoringSection } from './AnchoringSection';
 import { BatterySection } from './BatterySection';
 import { DisplaySection } from './DisplaySection';
 import { GpsSection } from './GpsSection';
 import { SoundSection } from './SoundSection';
+import { TonesSection } from './TonesSection';
 
 export function SettingsScreen() {
   const { storageHealth } = useServices();
@@ -33,13 +35,23 @@ export function SettingsScreen() {
           description="Check this phone and test the alarm."
           onPress={() => router.navigate('/readiness')}
         />
+        <AccountRow />
       </Section>
       <DisplaySection />
       <SoundSection />
       <AlertsSection />
+      <TonesSection />
       <GpsSection />
       <BatterySection />
       <AnchoringSection />
+      <Section>
+        <LinkRow
+          icon="information-outline"
+          title="About"
+          description="Version, privacy and credits."
+          onPress={() => router.navigate('/about')}
+        />
+      </Section>
     </Screen>
   );
 }

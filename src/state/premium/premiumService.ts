@@ -26,7 +26,7 @@ export class PremiumService {
 
   constructor(
     private readonly services: NetworkServices,
-    readonly billing: Billing,
+    private readonly billing: Billing,
   ) {
     this.reporter = new PurchaseReporter(services, billing);
     this.storePoll = new PeriodicRequest(services.ports.clock);
@@ -47,7 +47,15 @@ export class PremiumService {
   /** Requires a signed-in user. Never rejects. */
   async purchase(): Promise<PurchaseOutcome> {
     const user = this.getUser();
-    return user ? this.completeCheckout(this.billing.purchase(user.id)) : 'failed';
+    if (!user) return 'failed';
+    // The account may have a plan that this phone has not heard of, even from the other store.
+    try {
+      await this.services.account.refreshAccount();
+    } catch {
+      return 'offline';
+    }
+    if (this.store.getState().isPremium) return 'confirmed';
+    return this.completeCheckout(this.billing.purchase(user.id));
   }
 
   /** Requires a signed-in user. Never rejects. */

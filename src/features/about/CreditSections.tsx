@@ -1,0 +1,50 @@
+import { Linking } from 'react-native';
+
+import { runGuarded } from '@core/runtime/runGuarded';
+import { useServices } from '@state/servicesContext';
+import { Icon } from '@ui/components/Icon';
+import { LinkRow, type RowProps } from '@ui/components/Row';
+import { Section } from '@ui/components/Section';
+import { usePalette } from '@ui/theme';
+
+function ExternalLinkRow({ url, ...rowProps }: RowProps & { url: string }) {
+  const palette = usePalette();
+  return (
+    <LinkRow
+      {...rowProps}
+      trailing={<Icon name="open-in-new" size={20} color={palette.textMuted} />}
+      onPress={() => void runGuarded('Linking.openURL', () => Linking.openURL(url))}
+    />
+  );
+}
+
+export function MapCreditsSection() {
+  const { baseMap } = useServices().ports;
+  const credits = Object.values(baseMap?.credits ?? {}).flat();
+  const urlsByLabel = new Map(credits.map(({ label, url }) => [label, url]));
+  if (urlsByLabel.size === 0) return null;
+  return (
+    <Section title="Map credits">
+      {[...urlsByLabel].map(([label, url]) => (
+        <ExternalLinkRow key={label} title={label} url={url} />
+      ))}
+    </Section>
+  );
+}
+
+export function LicencesSection() {
+  return (
+    <Section title="Type and icons">
+      <ExternalLinkRow
+        title="IBM Plex Sans"
+        description="© 2017 IBM Corp., with Reserved Font Name “Plex”. SIL Open Font License 1.1."
+        url="https://scripts.sil.org/OFL"
+      />
+      <ExternalLinkRow
+        title="Material Design Icons"
+        description="By Pictogrammers. Apache License 2.0."
+        url="https://www.apache.org/licenses/LICENSE-2.0"
+      />
+    </Section>
+  );
+}
