@@ -20,11 +20,17 @@ interface ShareState {
   awaitedLink: { shareId: string; deadlineMs: number } | null;
   /** Why the latest attempt to share failed. */
   errorMessage: string | null;
+  /** What has been typed as the name of a first boat. It outlives the Share screen. */
+  draftBoatName: string;
 }
 
 /** Makes, sends and revokes links to the public page. No method rejects. */
 export class ShareService {
-  readonly store = createStore<ShareState>(() => ({ awaitedLink: null, errorMessage: null }));
+  readonly store = createStore<ShareState>(() => ({
+    awaitedLink: null,
+    errorMessage: null,
+    draftBoatName: '',
+  }));
   readonly list: ShareListService;
   private readonly boatCreation: PeriodicRequest;
 
@@ -39,6 +45,14 @@ export class ShareService {
       this.expireAwaitedLink();
       this.advanceFirstShare();
     });
+  }
+
+  setDraftBoatName(draftBoatName: string): void {
+    this.store.setState({ draftBoatName });
+  }
+
+  clearError(): void {
+    this.store.setState({ errorMessage: null });
   }
 
   /** Queues a link to the running watch. An account without a boat gets one named `boatName`. */
@@ -82,7 +96,7 @@ export class ShareService {
   }
 
   private async openShareSheet(message: string): Promise<void> {
-    this.store.setState({ errorMessage: null });
+    this.clearError();
     try {
       await this.services.ports.sharing.shareText(message);
     } catch {

@@ -1,0 +1,103 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatSessionDate } from '@core/session/sessionText';
+import type { ShareEntry } from '@core/share/shareList';
+import { formatClockTime } from '@core/units/time';
+import type { ShareLink } from '@core/wire/share';
+import { useDisplayedWatch } from '@features/watch/useDisplayedWatch';
+import { useServices } from '@state/servicesContext';
+import { ActionButton } from '@ui/components/ActionButton';
+import { ConfirmDialog } from '@ui/components/ConfirmDialog';
+import { Row, type RowProps } from '@ui/components/Row';
+import { SPACING } from '@ui/metrics';
+
+function EntryLayout({ children, ...rowProps }: RowProps & { children?: ReactNode }) {
+  return (
+    <View role="group" aria-label={rowProps.title}>
+      <Row {...rowProps} />
+      {children && <View style={styles.actions}>{children}</View>}
+    </View>
+  );
+}
+
+function describeCreation({ createdAt }: ShareLink): string {
+  const epochMs = Date.parse(createdAt);
+  return `Made ${formatSessionDate(epochMs)}, ${formatClockTime(epochMs)}`;
+}
+
+function ActiveLinkRow({ link }: { link: ShareLink }) {
+  const { share } = useServices();
+  const isCurrentWatch = useDisplayedWatch()?.sessionId === link.sessionId;
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <EntryLayout
+      icon="link-variant"
+      title={isCurrentWatch ? 'Link to this watch' : 'Link to another watch'}
+      description={describeCreation(link)}
+    >
+      <ActionButton
+        label="Share again"
+        style={styles.action}
+        onPress={() => void share.sendLink(link)}
+      />
+      <ActionButton
+        variant="destructive"
+        label="Revoke"
+        style={styles.action}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          isDestructive
+          title="Revoke this link?"
+          message="It stops working for everyone who has it. This can’t be undone."
+          confirmLabel="Revoke link"
+          onConfirm={() => share.revokeLink(link.id)}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </EntryLayout>
+  );
+}
+
+export function ShareEntryRow({ entry }: { entry: ShareEntry }) {
+  const { share } = useServices();
+  switch (entry.status) {
+    case 'active':
+      return <ActiveLinkRow link={entry} />;
+    case 'queued':
+      return (
+        <EntryLayout
+          icon="cloud-clock-outline"
+          title="Link queued"
+          description="It can be shared from here once this phone is back online."
+        >
+          <ActionButton
+            label="Cancel link"
+            style={styles.action}
+            onPress={() => share.revokeLink(entry.id)}
+          />
+        </EntryLayout>
+      );
+    case 'revoking':
+      return (
+        <EntryLayout
+          icon="cloud-clock-outline"
+          title="Revoke pending"
+          description={`${describeCreation(entry)}. It still works until this phone is back online.`}
+        />
+      );
+  }
+}
+
+const styles = StyleSheet.create({
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.lg,
+  },
+  action: { flexGrow: 1 },
+});
