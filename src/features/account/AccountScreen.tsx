@@ -1,0 +1,34 @@
+import { Text } from 'react-native-paper';
+
+import { useServices, useServiceState } from '@state/servicesContext';
+import { Screen } from '@ui/components/Screen';
+import { usePalette } from '@ui/theme';
+
+import { AccountDetails } from './AccountDetails';
+import { Column } from './Column';
+import { SignInForm } from './SignInForm';
+
+export function AccountScreen() {
+  const palette = usePalette();
+  const user = useServiceState(useServices().account.store, (state) => state.user);
+  return (
+    <Screen title="Account">
+      {user ? (
+        <AccountDetails user={user} />
+      ) : (
+        <>
+          <Column>
+            <Text role="heading" variant="headlineSmall">
+              Sign in by e-mail
+            </Text>
+            <SignInForm />
+          </Column>
+          <Text variant="bodyMedium" style={{ color: palette.textMuted }}>
+            There is no password, and your first sign-in creates the account. Only Premium needs
+            one: keeping watch and joining a boat’s crew work without it.
+          </Text>
+        </>
+      )}
+    </Screen>
+  );
+}
