@@ -3,9 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import type { WatchSnapshot } from '@core/watch/watchSnapshot';
 import type { SourcedAlert } from '@state/alarms/outputService';
+import { useServices, useServiceState } from '@state/servicesContext';
 import { Notice } from '@ui/components/Notice';
 import { MAX_CONTENT_WIDTH, SPACING } from '@ui/metrics';
 
+import { AcknowledgementNotice } from '../crew/AcknowledgementNotice';
+import { WatchingBanner } from '../crew/WatchingBanner';
 import { AlarmPlot } from './AlarmPlot';
 import { AlarmReadings } from './AlarmReadings';
 import { ALERT_APPEARANCES } from './alertAppearance';
@@ -22,8 +25,11 @@ function isLocalDragAlert({ source, kind }: SourcedAlert): boolean {
 }
 
 export function AlarmDetails({ topAlert, otherAlerts, watch }: AlarmDetailsProps) {
+  const boatName = useServiceState(useServices().boat.store, ({ boat }) => boat?.name);
   return (
     <View style={styles.details}>
+      {topAlert.source === 'crew' && boatName && <WatchingBanner boatName={boatName} />}
+      <AcknowledgementNotice alarmId={topAlert.id} />
       {otherAlerts.map(({ id, kind, title, body }) => (
         <Notice
           key={id}

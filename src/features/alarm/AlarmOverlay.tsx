@@ -11,6 +11,7 @@ import {
 } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import type { WatchSnapshot } from '@core/watch/watchSnapshot';
 import type { SourcedAlert } from '@state/alarms/outputService';
 import { useServices, useServiceState } from '@state/servicesContext';
 import { EmptyState } from '@ui/components/EmptyState';
@@ -40,6 +41,13 @@ function useAlertAnnouncement({ id, ringCount, title, body }: SourcedAlert): voi
   useEffect(() => announceAlert(), [id, ringCount]);
 }
 
+/** A phone can keep its own watch and follow another. An alert shows the one that raised it. */
+function useAlertWatch({ source }: SourcedAlert): WatchSnapshot | null {
+  const displayedWatch = useDisplayedWatch();
+  const crewSnapshot = useServiceState(useServices().crew.store, ({ snapshot }) => snapshot);
+  return source === 'crew' ? crewSnapshot : displayedWatch;
+}
+
 function AlarmScreen({
   topAlert,
   otherAlerts,
@@ -48,7 +56,7 @@ function AlarmScreen({
   otherAlerts: SourcedAlert[];
 }) {
   const palette = usePalette();
-  const watch = useDisplayedWatch();
+  const watch = useAlertWatch(topAlert);
   const alerts = [topAlert, ...otherAlerts];
   const isTapGuardActive = useIsTapGuardActive(alerts);
   const isIdleTest = watch === null && alerts.every((alert) => alert.kind === 'test');

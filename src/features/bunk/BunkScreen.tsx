@@ -6,14 +6,13 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { formatDistance } from '@core/units/length';
 import { DistanceFigure } from '@features/watch/DistanceFigure';
-import { describeDisabledAlerts } from '@features/watch/standingNotices';
-import { useDisplayedWatch } from '@features/watch/useDisplayedWatch';
-import { summarizeWatch } from '@features/watch/watchSummary';
 import { useSettings } from '@state/servicesContext';
 import { Icon } from '@ui/components/Icon';
 import { RoundButton } from '@ui/components/RoundButton';
 import { SPACING } from '@ui/metrics';
 import { THEMES } from '@ui/theme';
+
+import { useBunkSummary } from './useBunkSummary';
 
 const { palette } = THEMES.night;
 /** Font size as a share of the window's shorter side. Longer readings take the smaller one. */
@@ -25,12 +24,11 @@ export function BunkScreen() {
   const router = useRouter();
   const settings = useSettings();
   const { width, height } = useWindowDimensions();
-  const { word, icon, tone, detail, currentFix } = summarizeWatch(useDisplayedWatch(), settings);
+  const { headline, word, icon, tone, warning, currentFix } = useBunkSummary();
   const distance = currentFix && formatDistance(currentFix.distanceM, settings.units);
   const isLong = distance !== null && distance.length > MAX_SHORT_DISTANCE_LENGTH;
   const fontSize = Math.min(width, height) * FIGURE_SIZE_RATIOS[isLong ? 'long' : 'short'];
   const color = tone === 'safe' ? palette.outline : palette.alarm;
-  const warning = tone === 'safe' ? describeDisabledAlerts(settings) : detail;
 
   return (
     <ThemeProvider theme={THEMES.night}>
@@ -45,6 +43,16 @@ export function BunkScreen() {
           />
         </View>
         <View style={styles.readings}>
+          {headline && (
+            <Text
+              variant="titleLarge"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.5}
+              style={[styles.caption, { color }]}
+            >
+              {headline}
+            </Text>
+          )}
           <View accessible role="status" aria-live="polite" style={styles.status}>
             <Icon name={icon} size={40} color={color} />
             <Text variant="displayMedium" maxFontSizeMultiplier={1.2} style={{ color }}>
@@ -58,7 +66,7 @@ export function BunkScreen() {
             color={color}
           />
           {warning && (
-            <Text variant="titleLarge" maxFontSizeMultiplier={1.5} style={styles.warning}>
+            <Text variant="titleLarge" maxFontSizeMultiplier={1.5} style={styles.caption}>
               {warning}
             </Text>
           )}
@@ -78,5 +86,5 @@ const styles = StyleSheet.create({
     paddingBottom: 2 * SPACING.xxl,
   },
   status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  warning: { color: palette.textMuted, textAlign: 'center', paddingHorizontal: SPACING.lg },
+  caption: { color: palette.textMuted, textAlign: 'center', paddingHorizontal: SPACING.lg },
 });

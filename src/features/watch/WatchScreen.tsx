@@ -13,6 +13,10 @@ import { useDraftChartProps } from '../anchor/useDraftChartProps';
 import { useLiveScene } from '../anchor/useLiveScene';
 import { Chart, type ChartController } from '../chart/Chart';
 import { useLayoutSize } from '../chart/useLayoutSize';
+import { CrewNotices } from '../crew/CrewNotices';
+import { useFollowedBoatName } from '../crew/followHooks';
+import { FollowStatusCard } from '../crew/FollowStatusCard';
+import { WatchingBanner } from '../crew/WatchingBanner';
 import { ReadinessButton } from '../readiness/ReadinessButton';
 import { ReadinessNotice } from '../readiness/ReadinessNotice';
 import { ShareButton } from '../share/ShareButton';
@@ -22,7 +26,13 @@ import { WatchRail } from './WatchRail';
 
 const RAIL_WIDTH = TOUCH_TARGET.regular + SPACING.md;
 
+function WatchFooter() {
+  const boatName = useFollowedBoatName();
+  return boatName ? <FollowStatusCard boatName={boatName} /> : <AnchorActions />;
+}
+
 export function WatchScreen() {
+  const followedBoatName = useFollowedBoatName();
   const isEditing = useServiceState(useServices().anchorDraft.store, ({ draft }) => draft !== null);
   const chartProps = useDraftChartProps(useLiveScene());
   const chartRef = useRef<ChartController>(null);
@@ -58,8 +68,10 @@ export function WatchScreen() {
             <DraftNotices />
           ) : (
             <>
+              {followedBoatName && <WatchingBanner boatName={followedBoatName} />}
               <WatchHeader />
               <ReadinessNotice />
+              <CrewNotices />
               <WatchNotices />
             </>
           )}
@@ -74,12 +86,12 @@ export function WatchScreen() {
               onToggleHeatmap={() => setShowHeatmap(!showHeatmap)}
             >
               <ReadinessButton />
-              <ShareButton />
+              {!followedBoatName && <ShareButton />}
             </WatchRail>
           )}
         </View>
         <View onLayout={footer.handleLayout} style={styles.footer}>
-          {isEditing ? <AnchorSheet /> : <AnchorActions />}
+          {isEditing ? <AnchorSheet /> : <WatchFooter />}
         </View>
       </View>
     </KeyboardAvoidingView>

@@ -1,7 +1,10 @@
 import type { WatchSnapshot } from '@core/watch/watchSnapshot';
 import { useServices, useServiceState } from '@state/servicesContext';
 
-/** The watch that screens show, or null when there is none. */
+/** The watch that screens show: this phone's own, or else its boat's. Null when there is none. */
 export function useDisplayedWatch(): WatchSnapshot | null {
-  return useServiceState(useServices().watch.store, ({ snapshot }) => snapshot);
+  const { watch, crew } = useServices();
+  const localSnapshot = useServiceState(watch.store, ({ snapshot }) => snapshot);
+  const crewSnapshot = useServiceState(crew.store, ({ snapshot }) => snapshot);
+  return localSnapshot ?? crewSnapshot;
 }

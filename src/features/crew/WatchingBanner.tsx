@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { Icon } from '@ui/components/Icon';
+import { RADIUS, SPACING } from '@ui/metrics';
+import { usePalette } from '@ui/theme';
+
+import { useDistanceToBoat, useFollowStatus } from './followHooks';
+import { getFollowHeadline } from './followStatus';
+
+const MAX_FONT_SCALE = 1.5;
+
+/** Marks a screen as showing another phone's watch. */
+export function WatchingBanner({ boatName }: { boatName: string }) {
+  const palette = usePalette();
+  const status = useFollowStatus(boatName);
+  const distance = useDistanceToBoat();
+  const isLinkLost = status.kind === 'link_lost';
+  const color = isLinkLost ? palette.background : palette.text;
+  const backgroundColor = isLinkLost ? palette.caution : palette.surfaceRaised;
+  return (
+    <View
+      accessible
+      testID="watching-banner"
+      style={[styles.banner, { backgroundColor, borderColor: palette.divider }]}
+    >
+      <Icon name={isLinkLost ? status.icon : 'sail-boat'} size={18} color={color} />
+      <Text
+        variant="titleSmall"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={[styles.headline, { color }]}
+      >
+        {getFollowHeadline(status, boatName)}
+      </Text>
+      {distance && !isLinkLost && (
+        <Text variant="bodyMedium" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {distance} from you
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 6,
+  },
+  headline: { flex: 1 },
+});
