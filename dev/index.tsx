@@ -20,7 +20,8 @@ const simulator = new Simulator(Number(query.get('seed') ?? 1));
 persistStore(`phone-${phoneId}/simulator`, simulator.store);
 persistStore(`phone-${phoneId}/conditions`, simulator.phone.conditions);
 
-const services = startServices(createDevPorts(simulator, phoneId));
+const ports = createDevPorts(simulator, phoneId);
+const services = startServices(ports);
 followAnchor(simulator, services);
 simulator.start();
 
@@ -29,7 +30,7 @@ Object.assign(window, { ridingLight: { simulator, services } });
 
 registerRootComponent(function DevApp() {
   return (
-    <Workbench simulator={simulator} services={services}>
+    <Workbench simulator={simulator} services={services} billing={ports.billing}>
       <AppRoot services={services} />
     </Workbench>
   );

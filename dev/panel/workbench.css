@@ -15,6 +15,10 @@
   border: 0;
 }
 
+.workbench:not(.side-by-side) iframe {
+  display: none;
+}
+
 .panel {
   position: fixed;
   inset: auto 0 0;
@@ -70,6 +74,11 @@
   background: none;
   font: inherit;
   cursor: pointer;
+}
+
+.panel button:disabled {
+  opacity: 0.45;
+  cursor: default;
 }
 
 .panel button[aria-pressed='true'] {
