@@ -4,6 +4,7 @@ import { createCrewState, crewStateSchema, resumeCrewState } from '@core/crew/cr
 import { summarizeCrew } from '@core/crew/crewSummary';
 import type { Membership } from '@core/crew/identity';
 import { reduceCrew, type CrewEvent } from '@core/crew/reduceCrew';
+import { createDefaultSettings } from '@core/settings/settings';
 import { createWatchClock } from '@core/watch/watchClock';
 import type { LiveView } from '@core/wire/live';
 
@@ -63,7 +64,7 @@ export class CrewDriver {
   readonly context = {
     reading: { wallMs: START_TIME_MS, monotonicMs: 0 },
     membership: MEMBERSHIP,
-    settings: { units: 'metric' as const, alertLinkLost: true },
+    settings: createDefaultSettings('metric'),
     isForeground: true,
     localSessionId: null,
   };

@@ -133,6 +133,17 @@ describe('with a failing keychain', () => {
     expect(getSyncState(restarted).status).toBe('live');
   });
 
+  test('a read that never settles is retried', async () => {
+    const fleet = createFleet();
+    const { skipper } = await fleet.startCrewedWatch();
+    jest.spyOn(skipper.secrets, 'getItem').mockImplementationOnce(stallRequest as never);
+
+    const restarted = await fleet.restartPhone(skipper);
+    await fleet.sendFixes(restarted, 10, 20);
+
+    expect(getSyncState(restarted).status).toBe('live');
+  });
+
   test('a failed write is retried', async () => {
     const fleet = createFleet();
     const phone = await fleet.addPhone();

@@ -161,6 +161,21 @@ test('a share is created after the session’s row, and its outcome is reported'
   ]);
 });
 
+test('a link that is revoked while its creation is in flight is not reported as created', async () => {
+  const fleet = createFleet();
+  const { skipper } = await fleet.startCrewedWatch();
+  const { syncQueue } = skipper.services;
+  const outcomeTypes = [];
+  syncQueue.subscribeToOutcomes(({ operation }) => outcomeTypes.push(operation.type));
+  const shareId = randomUUID();
+
+  syncQueue.enqueue({ type: 'createShare', sessionId: getWatchState(skipper).sessionId, shareId });
+  syncQueue.enqueue({ type: 'revokeShare', shareId });
+  await fleet.waitForRequests();
+
+  expect(outcomeTypes).toEqual(['revokeShare']);
+});
+
 test('a deletion made offline is pending until the server has it', async () => {
   const fleet = createFleet();
   const { skipper } = await fleet.startCrewedWatch();

@@ -1,3 +1,4 @@
+import type { AlertKind } from '../alarms/alarm';
 import { createAlarmAlerts } from '../alarms/alarmAlerts';
 import type { Alert, AlertText } from '../alarms/alert';
 import type { Settings } from '../settings/settings';
@@ -34,7 +35,19 @@ export const LINK_LOSS_TEXTS: Record<LinkLossCause, AlertText> = {
   },
 };
 
-export type CrewSettings = Pick<Settings, 'units' | 'alertLinkLost'>;
+type AlertSwitch = 'alertDragWarning' | 'alertGps' | 'alertBattery' | 'alertLinkLost';
+
+/** Drag has no switch here: the skipper counts on every phone that is listed as on watch. */
+const ALERT_SWITCHES: Partial<Record<AlertKind, AlertSwitch>> = {
+  drag_warning: 'alertDragWarning',
+  stale: 'alertGps',
+  gps_lost: 'alertGps',
+  battery_low: 'alertBattery',
+  battery_critical: 'alertBattery',
+  link_lost: 'alertLinkLost',
+};
+
+export type CrewSettings = Pick<Settings, 'units' | AlertSwitch>;
 
 export function getAlertRing({ id, ringCount }: Alert): Ring {
   return { alarmId: id, ringCount };
@@ -71,9 +84,12 @@ export function listOpenAlerts(state: CrewState, settings: CrewSettings): Alert[
   const snapshot = getCrewSnapshot(state);
   return [
     ...(snapshot ? createAlarmAlerts(snapshot, settings.units) : []),
-    ...(settings.alertLinkLost ? createLinkLostAlerts(state) : []),
+    ...createLinkLostAlerts(state),
     ...createRollCallAlerts(state),
-  ];
+  ].filter(({ kind }) => {
+    const alertSwitch = ALERT_SWITCHES[kind];
+    return !alertSwitch || settings[alertSwitch];
+  });
 }
 
 function applyResponse({ responses, clock }: CrewState, alert: Alert): Alert[] {

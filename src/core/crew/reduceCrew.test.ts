@@ -29,6 +29,15 @@ test('with its alert switched off, a lost link shows but does not sound', () => 
   expect(crew.getSoundingKinds()).toEqual([]);
 });
 
+test('this phone’s alert switches apply to every kind but drag', () => {
+  const kinds = ['drag', 'stale', 'battery_low'] as const;
+  const crew = startCrewWatch({ alarms: kinds.map((kind, index) => createAlarm({ kind }, index)) });
+
+  Object.assign(crew.context.settings, { alertDrag: false, alertGps: false, alertBattery: false });
+
+  expect(crew.getSoundingKinds()).toEqual(['drag']);
+});
+
 test('acknowledging one loss of the link does not cover the next', () => {
   const crew = startCrewWatch();
   crew.advanceTime(90);

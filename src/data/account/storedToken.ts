@@ -5,7 +5,7 @@ export class StoredToken {
   /** Undefined until the keychain has been read or a value has been set. */
   private value: string | null | undefined;
   private isSaved = true;
-  private isBusy = false;
+  private isWriting = false;
 
   constructor(
     private readonly secrets: SecretStore,
@@ -22,17 +22,17 @@ export class StoredToken {
   }
 
   needsSynchronization(): boolean {
-    return !this.isBusy && (this.value === undefined || !this.isSaved);
+    return this.value === undefined || (!this.isSaved && !this.isWriting);
   }
 
   /** Performs the outstanding keychain read or write. After a rejection it is still outstanding. */
   async synchronize(): Promise<void> {
-    this.isBusy = true;
+    if (this.value === undefined) return this.readValue();
+    this.isWriting = true;
     try {
-      if (this.value === undefined) await this.readValue();
       while (!this.isSaved) await this.writeValue();
     } finally {
-      this.isBusy = false;
+      this.isWriting = false;
     }
   }
 

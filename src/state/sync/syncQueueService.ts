@@ -42,7 +42,7 @@ export class SyncQueueService {
   /** `operations` are those that the server has not answered yet. */
   readonly store = createStore<SyncQueue>(() => createSyncQueue(null));
   private readonly outcomes = new Emitter<SyncOutcome>();
-  /** An operation that a later one replaces before it is sent has no outcome. */
+  /** An operation that a later one has replaced has no outcome. */
   readonly subscribeToOutcomes = this.outcomes.subscribe;
   private readonly activeOperations = new Set<SyncOperation>();
   private readonly retries = new WeakMap<SyncOperation, { failureCount: number; dueAt: number }>();
@@ -129,8 +129,11 @@ export class SyncQueueService {
       this.scheduleRetry(operation);
       return;
     }
-    this.commitQueue(removeOperation(this.store.getState(), operation));
-    this.outcomes.emit(outcome);
+    const queue = this.store.getState();
+    if (queue.operations.includes(operation)) {
+      this.commitQueue(removeOperation(queue, operation));
+      this.outcomes.emit(outcome);
+    }
     this.sendDueOperations();
   }
 
