@@ -1,5 +1,6 @@
 import { runGuarded } from '@core/runtime/runGuarded';
 import { SessionRepository } from '@data/history/sessionRepository';
+import { watchDocument } from '@data/watchDocument';
 import type { Ports } from '@ports/ports';
 
 import { createNetworkServices } from './account/networkServices';
@@ -43,8 +44,10 @@ export function startServices(ports: Ports) {
     const queueLoaded = runGuarded('syncQueue.load', () => syncQueue.load());
     await settingsLoaded;
     await core.watch.load();
+    const mayHaveLocalWatch =
+      core.watch.store.getState().state !== null || core.documents.hasReadFailed(watchDocument.key);
     // Idle outputs would stop a crew watch's location, which cannot restart in the background.
-    if (!core.watch.store.getState().state) {
+    if (!mayHaveLocalWatch) {
       await Promise.race([crewLoaded, waitForForeground(ports)]);
     }
     core.outputs.start();

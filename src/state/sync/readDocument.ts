@@ -1,14 +1,16 @@
 import type { DocumentDefinition } from '@data/documentStore';
+import type { Ports } from '@ports/ports';
+import type { Unsubscribe } from '@ports/subscription';
 
 import type { CoreServices } from '../coreServices';
 
-function waitForInput({ inputs }: CoreServices): Promise<void> {
-  return new Promise((resolve) => {
-    const unsubscribe = inputs.subscribe(() => {
-      unsubscribe();
-      resolve();
-    });
+/** Listens to the ports, because `inputs` may be waiting for this document before it starts. */
+async function waitForTickOrFix({ ticker, location }: Ports): Promise<void> {
+  let subscriptions: Unsubscribe[] = [];
+  await new Promise<void>((resolve) => {
+    subscriptions = [ticker.subscribe(resolve), location.subscribe(() => resolve())];
   });
+  for (const unsubscribe of subscriptions) unsubscribe();
 }
 
 /** Repeats a read that the store rejects, so that a failure is not taken for an absent document. */
@@ -19,6 +21,6 @@ export async function readDocument<Value>(
   for (;;) {
     const value = await core.documents.read(definition);
     if (value || !core.documents.hasReadFailed(definition.key)) return value;
-    await waitForInput(core);
+    await waitForTickOrFix(core.ports);
   }
 }

@@ -159,4 +159,16 @@ if (IS_ANDROID) {
 
     expect(phone.getSirenSound()).toBe('siren');
   });
+
+  test('a crew watch resumes once its stored state becomes readable', async () => {
+    const { phone, moveBoat } = await startLockedCrew();
+    phone.storage.failsReads = true;
+    phone.killProcess({ restartsService: true });
+    await moveBoat(10, 15);
+
+    phone.storage.failsReads = false;
+    await moveBoat(60, 15);
+
+    expect(phone.getSirenSound()).toBe('siren');
+  });
 }
