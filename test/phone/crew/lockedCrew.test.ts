@@ -8,11 +8,11 @@ import { PhoneNetwork } from '../model/phoneNetwork';
 import { IS_ANDROID } from '../model/phoneState';
 import { WATCHDOG_TITLE } from '../scenarios';
 
+let network: PhoneNetwork;
+afterEach(() => network.close());
+
 const server = setUpTestServer();
 const createFleet = setUpFleet(server);
-let network: PhoneNetwork;
-
-afterEach(() => network.close());
 
 /** The modelled phone runs the release entry against the real server, beside a fleet of others. */
 async function connectPhone() {

@@ -29,7 +29,9 @@ export class PhoneNetwork {
     });
   }
 
+  /** Also ends the process, so that no late response reaches it once the real clock is back. */
   close() {
+    this.phone.killProcess();
     for (const socket of this.sockets) socket.terminate();
     process.env.EXPO_PUBLIC_API_URL = '';
     Object.assign(globalThis, realGlobals);
