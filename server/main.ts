@@ -12,7 +12,11 @@ async function runServer(): Promise<void> {
     AppleApiClient: AppStoreServerAPIClient,
     fetchFromGoogle: fetch,
   });
-  const server = await startServer(config, { logger: pino(), purchaseVerifiers });
+  const logger = pino();
+  for (const [store, verifier] of Object.entries(purchaseVerifiers)) {
+    if (!verifier) logger.warn({ store }, 'Purchases are refused: the store has no credentials');
+  }
+  const server = await startServer(config, { logger, purchaseVerifiers });
   await waitForShutdownSignal();
   await server.close();
 }

@@ -1,5 +1,3 @@
-import { RefusalError } from '@core/wire/refusal';
-
 import type {
   PurchaseVerifier,
   PurchaseVerifiers,
@@ -19,7 +17,8 @@ export function createDevPurchaseVerifiers(): PurchaseVerifiers {
     },
     async fetchPurchase(purchaseId) {
       const purchase = purchases.get(purchaseId);
-      if (!purchase) throw new RefusalError('invalid_purchase');
+      // After a restart of the server this counts as an outage, which keeps the recorded plan.
+      if (!purchase) throw new Error(`No receipt was submitted for purchase ${purchaseId}`);
       return purchase;
     },
   };

@@ -2,6 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 
 import { createEmail } from '../backend/support/scenarios';
 import { expect, test } from './support/serverFixtures';
+import { armWatch } from './support/watchActions';
 
 function setStoreState(phone, patch) {
   return phone.page.evaluate(
@@ -54,7 +55,8 @@ test.describe('the paywall', () => {
   });
 
   test('leads to Join a boat without a sign-in', async ({ phone, page }) => {
-    await phone.getButton(/Join a boat/).click();
+    await expect(phone.getButton('Join a boat')).toBeInViewport();
+    await phone.getButton('Join a boat').click();
     await expect(page).toHaveURL('/join');
   });
 
@@ -151,6 +153,20 @@ test('loads the price again after a failure', async ({ phone, page }) => {
   await expect(phone.getButton('Subscribe')).toBeEnabled();
 });
 
+test('opens the screen that was asked for, with no paywall behind it', async ({
+  phone,
+  page,
+  server,
+}) => {
+  await phone.openApp();
+  await armWatch(phone);
+  await phone.getButton(/^Share/).click();
+  await startCheckout(phone, server);
+  await expect(page).toHaveURL('/share');
+  await phone.getButton('Back').click();
+  await expect(page).toHaveURL('/');
+});
+
 for (const theme of ['day', 'dark', 'night']) {
   test(`the paywall passes axe in the ${theme} theme`, async ({ phone, page }) => {
     await phone.openApp({ path: '/paywall', settings: { theme } });
@@ -185,6 +201,16 @@ test.describe('alert tones', () => {
     await expect(phone.getButton('GPS stale tone: Chime')).toBeVisible();
   });
 
+  test('the alert rings with the chosen tone', async ({ phone, page, server }) => {
+    await page.getByRole('radio', { name: 'Knock' }).click();
+    await startCheckout(phone, server);
+    await phone.openTab('Watch');
+    await armWatch(phone);
+    await phone.moveBoat(0, { accuracyM: 50 });
+    await phone.advanceTime(35);
+    await expect.poll(() => phone.getOutputs()).toHaveProperty('siren.sound', 'knock');
+  });
+
   test('leaving the paywall discards the choice', async ({ phone, page, server }) => {
     await setStoreState(phone, { nextOutcome: 'pending' });
     await page.getByRole('radio', { name: 'Knock' }).click();
@@ -192,7 +218,10 @@ test.describe('alert tones', () => {
     await page.getByText('waiting for approval').waitFor();
     await phone.getButton('Back').click();
     await changePlan(phone, 'activatePlan');
-    await expect(phone.getButton(/^Account Premium/)).toBeVisible();
-    await expect(page.getByRole('radio', { name: 'Sonar' })).toBeChecked();
+    await phone.getButton('Account Signed in · Premium').click();
+    await phone.getButton(/^Premium/).click();
+    await expect(getPremiumHeading(phone)).toBeVisible();
+    await page.goto('/settings');
+    await expect(phone.getButton('GPS stale tone: Sonar')).toBeVisible();
   });
 });

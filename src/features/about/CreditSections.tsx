@@ -20,7 +20,7 @@ function ExternalLinkRow({ url, ...rowProps }: RowProps & { url: string }) {
 
 export function MapCreditsSection() {
   const { baseMap } = useServices().ports;
-  const credits = Object.values(baseMap?.credits ?? {}).flat();
+  const credits = baseMap ? [...baseMap.credits.satellite, ...baseMap.credits.standard] : [];
   const urlsByLabel = new Map(credits.map(({ label, url }) => [label, url]));
   if (urlsByLabel.size === 0) return null;
   return (

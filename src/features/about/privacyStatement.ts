@@ -13,7 +13,7 @@ export const PRIVACY_STATEMENT = [
   {
     title: 'With an account',
     description:
-      'Our server keeps your e-mail address and a name for each signed-in phone. Sign-in codes go out through our mail provider. To limit guessing, the server counts tries for about an hour under a hash of your IP address. Its log holds no addresses or positions.',
+      'Our server keeps your e-mail address and a name for each signed-in phone. Sign-in codes go out through our mail provider. To stop codes being guessed, the server counts tries for about an hour under hashes of e-mail and IP addresses. Its log holds no addresses or positions.',
   },
   {
     title: 'With Premium',
@@ -23,12 +23,12 @@ export const PRIVACY_STATEMENT = [
   {
     title: 'Once you set up crew or share a link',
     description:
-      'While you have Premium, the phone that keeps watch sends every watch to our server: anchor, rode, circle and zones, the boat’s position, alarms and battery level. The server keeps the boat’s name and length, and for each watch its figures, its alarms and the last position, never the track. Your crew see the current watch. Anyone with a link sees that one watch until you revoke it.',
+      'While you have Premium, the phone that keeps watch sends every watch to our server: anchor, rode, circle and zones, the boat’s position, alarms and battery level. The server keeps the boat’s name and length, and for each watch its figures, its alarms and the last position, never the track. Your crew see the latest watch. Anyone with a link sees the boat’s name and that one watch until you revoke it.',
   },
   {
     title: 'As crew',
     description:
-      'Everyone on the boat sees your phone’s name and battery level, when it was last seen, whether it can be woken and what you acknowledge. Your own position is never sent to our server.',
+      'Our server keeps, and everyone on the boat sees, your phone’s name and battery level, when it was last seen, whether it can be woken and what you acknowledge. Your own position is never sent to our server.',
   },
   {
     title: 'Deleting',

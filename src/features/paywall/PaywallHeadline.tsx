@@ -23,7 +23,7 @@ export function PaywallHeadline({ isPremium }: { isPremium: boolean }) {
         <Text variant="bodyMedium" style={{ color: palette.textMuted }}>
           {isPremium && premiumUntil
             ? `Paid until ${formatSessionDate(Date.parse(premiumUntil))}.`
-            : 'One subscription covers the boat.'}
+            : 'One plan covers the boat.'}
         </Text>
       </View>
     </View>

@@ -16,12 +16,12 @@ const PREMIUM_FEATURES: RowProps[] = [
   {
     icon: 'vector-polygon',
     title: 'Shaped zones',
-    description: 'Limits that fit the anchorage where a circle doesn’t.',
+    description: 'Limits that fit a tight anchorage.',
   },
   {
     icon: 'music-note-outline',
     title: 'Your choice of tones',
-    description: 'For the early warning and the GPS, battery and link alerts.',
+    description: 'For GPS, battery and other alerts.',
   },
 ];
 

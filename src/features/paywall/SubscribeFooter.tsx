@@ -25,7 +25,11 @@ function SubscribeButton({ checkout }: { checkout: Checkout }) {
   }
   return (
     <>
-      <Text variant="bodyMedium" style={[styles.price, { color: palette.textMuted }]}>
+      <Text
+        variant="bodyMedium"
+        maxFontSizeMultiplier={1.3}
+        style={[styles.price, { color: palette.textMuted }]}
+      >
         {offer && <Text variant="titleMedium">{formatOffer(offer)}</Text>}
         {offer ? ', until you cancel' : 'Getting the price…'}
       </Text>

@@ -24,8 +24,7 @@ export function describeOutcome(outcome: PurchaseOutcome, store: Store): NoticeP
       return null;
     case 'unconfirmed':
       return {
-        message:
-          'You have paid, but our server hasn’t confirmed it yet. The app keeps trying, and you won’t pay twice.',
+        message: 'You have paid, but our server hasn’t confirmed it yet. The app keeps trying.',
       };
     case 'in_use':
       return {
@@ -39,8 +38,7 @@ export function describeOutcome(outcome: PurchaseOutcome, store: Store): NoticeP
       };
     case 'offline':
       return {
-        message:
-          'Can’t reach our server, so you have not been charged. Check your connection and try again.',
+        message: 'Can’t reach our server. You have not been charged. Try again when online.',
       };
     case 'cancelled':
       return { tone: 'neutral', message: 'Cancelled. You have not been charged.' };

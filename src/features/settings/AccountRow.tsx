@@ -6,13 +6,13 @@ import { LinkRow } from '@ui/components/Row';
 import { usePremiumGate } from '../paywall/usePremiumGate';
 
 export function AccountRow() {
-  const email = useServiceState(useServices().account.store, ({ user }) => user?.email);
-  const planName = usePremiumGate().isPremium ? 'Premium' : 'Free';
+  const isSignedIn = useServiceState(useServices().account.store, ({ user }) => user !== null);
+  const planName = usePremiumGate().isPremium ? 'Premium' : 'Free plan';
   return (
     <LinkRow
       icon="account-circle-outline"
       title="Account"
-      description={email ? `${planName} · ${email}` : 'Needed only for Premium.'}
+      description={isSignedIn ? `Signed in · ${planName}` : 'Needed only for Premium.'}
       onPress={() => router.navigate('/account')}
     />
   );
