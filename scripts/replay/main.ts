@@ -35,11 +35,15 @@ async function replayTrackFile(path: string, trackArguments: TrackArguments): Pr
 async function replayNightsFile(path: string): Promise<void> {
   const file = await open(path);
   let lineNumber = 0;
+  let nightCount = 0;
   for await (const line of file.readLines()) {
     lineNumber += 1;
     const text = line.trim();
-    if (text) console.log(JSON.stringify(replayNight(parseNightLine(text, lineNumber))));
+    if (!text) continue;
+    nightCount += 1;
+    console.log(JSON.stringify(replayNight(parseNightLine(text, lineNumber))));
   }
+  if (nightCount === 0) throw new InputError(`${path} holds no nights.`);
 }
 
 async function runReplay(): Promise<void> {

@@ -8,6 +8,8 @@ import { InputError } from './inputError';
 const COLUMNS = ['t_ms', 'lat', 'lon', 'accuracy_m'] as const;
 const DEFAULT_ACCURACY_M = 5;
 const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d+)?$/i;
+/** Two or more separators, so that none of them can be a decimal mark. */
+const GROUPED_INTEGER_PATTERN = /^\d{1,3}([.,\s]\d{3}){2,}$/;
 
 type Column = (typeof COLUMNS)[number];
 
@@ -22,6 +24,8 @@ function createCellError({ record, info }: Row, column: Column, problem: string)
 
 function parseNumber(row: Row, column: Column): number {
   const text = row.record[column]?.trim() ?? '';
+  if (column === 't_ms' && GROUPED_INTEGER_PATTERN.test(text))
+    return Number(text.replace(/\D/g, ''));
   if (!DECIMAL_PATTERN.test(text)) throw createCellError(row, column, 'is not a plain number');
   return Number(text.replace(',', '.'));
 }
