@@ -11,10 +11,13 @@ import {
   type CircleFit,
   type WeightedPoint,
 } from './circleFit';
-import { getSum, roundToDecimetre } from './statistics';
+import { roundToDecimetre } from './statistics';
 import { getTautRadiusM } from './tautRadius';
 
-const MAX_CLUSTER_COUNT = 56;
+const MIN_SURVEY_MINUTES = 45;
+const FIT_INTERVAL_MINUTES = 5;
+
+const MAX_CLUSTER_COUNT = 48;
 const MIN_CLUSTER_SIZE_M = 3;
 /** Relative to the taut radius, so that a swing of any size needs a similar number of clusters. */
 const CLUSTER_SIZE_RATIO = 0.1;
@@ -28,7 +31,6 @@ const MIN_LINE_RESIDUAL_RATIO = 1.15;
 const CONCLUSIVE_LINE_RESIDUAL_RATIO = 2.5;
 /** How much better than a circle around the pin it has to fit. */
 const MIN_PIN_RESIDUAL_RATIO = 1.5;
-const MIN_SURVEY_MINUTES = 45;
 /** Neither a holding boat nor a pin marked on board lies further outside the swing than this. */
 const MAX_OVERSHOOT_M = 10;
 /** GPS wander alone can draw a smaller ring. */
@@ -42,6 +44,7 @@ const PIN_OFFSET: Offset = { eastM: 0, northM: 0 };
 const clusterSchema = z.tuple([z.number(), z.number(), z.number()]);
 
 export const anchorSurveySchema = z.object({
+  minuteCount: z.number(),
   /** Where the boat has been, the latest first and then by weight. */
   clusters: z.array(clusterSchema),
   /** Centre of the first conclusive fit. A holding anchor stays there. */
@@ -50,11 +53,11 @@ export const anchorSurveySchema = z.object({
   estimate: positionSchema.nullable(),
 });
 
-export type AnchorSurvey = z.infer<typeof anchorSurveySchema>;
+type AnchorSurvey = z.infer<typeof anchorSurveySchema>;
 type Cluster = z.infer<typeof clusterSchema>;
 
 export function createAnchorSurvey(): AnchorSurvey {
-  return { clusters: [], establishedCentre: null, estimate: null };
+  return { minuteCount: 0, clusters: [], establishedCentre: null, estimate: null };
 }
 
 function toPoint([eastM, northM, weight]: Cluster): WeightedPoint {
@@ -80,7 +83,6 @@ function addToClusters(clusters: Cluster[], offset: Offset, clusterSizeM: number
 function isPlausibleSwing(points: WeightedPoint[], fit: CircleFit, setup: AnchorSetup): boolean {
   const { centre, radiusM } = fit;
   return (
-    getSum(points.map(({ weight }) => weight)) >= MIN_SURVEY_MINUTES &&
     radiusM >= MIN_RADIUS_M &&
     radiusM <= Math.max(getTautRadiusM(setup), getSwingCircle(setup).radiusM) &&
     fit.bearingConcentration <= MAX_BEARING_CONCENTRATION &&
@@ -98,16 +100,10 @@ function isPinMisplaced(points: WeightedPoint[], fit: CircleFit): boolean {
   );
 }
 
-export function addSurveyMinute(
-  survey: AnchorSurvey,
-  mean: Position,
-  setup: AnchorSetup,
-): AnchorSurvey {
-  const clusterSizeM = Math.max(MIN_CLUSTER_SIZE_M, CLUSTER_SIZE_RATIO * getTautRadiusM(setup));
-  const clusters = addToClusters(survey.clusters, getOffset(setup.anchor, mean), clusterSizeM);
-  const points = clusters.map(toPoint);
+function estimateAnchor(survey: AnchorSurvey, setup: AnchorSetup): AnchorSurvey {
+  const points = survey.clusters.map(toPoint);
   const fit = fitCircle(points);
-  if (!fit || !isPlausibleSwing(points, fit, setup)) return { ...survey, clusters, estimate: null };
+  if (!fit || !isPlausibleSwing(points, fit, setup)) return { ...survey, estimate: null };
 
   const centre = applyOffset(setup.anchor, fit.centre);
   const isConclusive = fit.lineResidualM >= CONCLUSIVE_LINE_RESIDUAL_RATIO * fit.residualM;
@@ -115,5 +111,18 @@ export function addSurveyMinute(
   const hasAnchorMoved =
     getDistanceM(establishedCentre ?? centre, centre) >= SIGNIFICANT_DISTANCE_M;
   const estimate = !hasAnchorMoved && isPinMisplaced(points, fit) ? centre : null;
-  return { clusters, establishedCentre, estimate };
+  return { ...survey, establishedCentre, estimate };
+}
+
+export function addSurveyMinute(
+  survey: AnchorSurvey,
+  mean: Position,
+  setup: AnchorSetup,
+): AnchorSurvey {
+  const clusterSizeM = Math.max(MIN_CLUSTER_SIZE_M, CLUSTER_SIZE_RATIO * getTautRadiusM(setup));
+  const clusters = addToClusters(survey.clusters, getOffset(setup.anchor, mean), clusterSizeM);
+  const next = { ...survey, minuteCount: survey.minuteCount + 1, clusters };
+  const isFitDue =
+    next.minuteCount >= MIN_SURVEY_MINUTES && next.minuteCount % FIT_INTERVAL_MINUTES === 0;
+  return isFitDue ? estimateAnchor(next, setup) : next;
 }

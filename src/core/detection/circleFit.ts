@@ -1,4 +1,5 @@
 import type { Offset } from '../geo/position';
+import { getMinorDeviation } from './covariance';
 
 const ITERATION_COUNT = 6;
 
@@ -78,11 +79,8 @@ function refineCentre(points: WeightedPoint[], centre: Offset): Offset {
 }
 
 function getLineResidualM(points: WeightedPoint[]): number {
-  const { xx, yy, xy } = getMoments(
-    points.map(({ eastM: x, northM: y, weight }) => ({ x, y, weight })),
-  );
-  const smallerEigenvalue = (xx + yy) / 2 - Math.hypot((xx - yy) / 2, xy);
-  return Math.sqrt(Math.max(0, smallerEigenvalue));
+  const samples = points.map(({ eastM: x, northM: y, weight }) => ({ x, y, weight }));
+  return getMinorDeviation(getMoments(samples));
 }
 
 /** The best circle around a given `centre`. */

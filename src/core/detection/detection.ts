@@ -1,9 +1,12 @@
 import { z } from 'zod';
 
 import type { AnchorSetup } from '../anchor/anchorSetup';
+import { getSwingCircle } from '../anchor/swingCircle';
+import { getDistanceM } from '../geo/geodesy';
 import { addSurveyMinute, anchorSurveySchema, createAnchorSurvey } from './anchorSurvey';
 import { createGpsNoise, gpsNoiseSchema, updateGpsNoise } from './gpsNoise';
 import type { TimedPosition } from './minuteMeans';
+import { getMeasuredAllowance, getSteadyAllowance } from './noiseAllowance';
 import { steadyFilterSchema, updateSteadyFilter } from './steadyFilter';
 import {
   addSwingFix,
@@ -11,7 +14,8 @@ import {
   createSwingHistory,
   swingHistorySchema,
 } from './swingHistory';
-import { getWarningLimits, isBeyondLimits, warningLimitsSchema } from './warningLimits';
+import { exceedsAnyLimit, timescaleDistancesSchema } from './timescales';
+import { getWarningLimitsM } from './warningLimits';
 
 export const detectionSchema = z.object({
   noise: gpsNoiseSchema,
@@ -19,40 +23,36 @@ export const detectionSchema = z.object({
   steadyFilter: steadyFilterSchema.nullable(),
   swing: swingHistorySchema.nullable(),
   /** Null while the boat is settling. */
-  warningLimits: warningLimitsSchema.nullable(),
-  /** Time of the latest fix at which the boat was beyond `warningLimits`. */
+  warningLimitsM: timescaleDistancesSchema.nullable(),
+  /** Time of the latest fix at which the boat was beyond `warningLimitsM`. */
   driftDetectedAt: z.number().nullable(),
   survey: anchorSurveySchema,
 });
 
 /** What the watch has learnt from the accepted fixes. Bounded in size. */
-export type Detection = z.infer<typeof detectionSchema>;
+type Detection = z.infer<typeof detectionSchema>;
+
+const UNLEARNT_SWING = { swing: null, warningLimitsM: null, driftDetectedAt: null };
 
 export function createDetection(): Detection {
   return {
     noise: createGpsNoise(),
     steadyFilter: null,
-    swing: null,
-    warningLimits: null,
-    driftDetectedAt: null,
+    ...UNLEARNT_SWING,
     survey: createAnchorSurvey(),
   };
-}
-
-/** Discards what depends on the pin and the rode, and keeps what is known about the GPS. */
-export function resetSwing({ noise, steadyFilter }: Detection): Detection {
-  return { ...createDetection(), noise, steadyFilter };
 }
 
 export function updateDetection(
   previous: Detection,
   fix: TimedPosition & { distanceM: number },
   setup: AnchorSetup,
+  isSteadyGpsOn: boolean,
 ): Detection {
   const noise = updateGpsNoise(previous.noise, fix, setup.anchor);
   const steadyFilter = updateSteadyFilter(previous.steadyFilter, fix, setup, noise);
   let swing = addSwingFix(previous.swing ?? createSwingHistory(fix), fix);
-  let { warningLimits, driftDetectedAt, survey } = previous;
+  let { warningLimitsM, driftDetectedAt, survey } = previous;
 
   const [minuteMean] = noise.minuteMeans.completed;
   const isNewMinute = minuteMean && minuteMean !== previous.noise.minuteMeans.completed[0];
@@ -60,8 +60,33 @@ export function updateDetection(
     swing = addSwingMinute(swing, minuteMean, setup.anchor);
     survey = addSurveyMinute(survey, minuteMean, setup);
   }
-  if (isNewMinute || swing.steppedAt === fix.t)
-    warningLimits = getWarningLimits(swing, setup, noise);
-  if (warningLimits && isBeyondLimits(swing, warningLimits)) driftDetectedAt = fix.t;
-  return { noise, steadyFilter, swing, warningLimits, driftDetectedAt, survey };
+  if (isNewMinute || swing.steppedAt === fix.t) {
+    const { marginM } = isSteadyGpsOn ? getSteadyAllowance(noise) : getMeasuredAllowance(noise);
+    warningLimitsM = getWarningLimitsM(swing, setup, marginM);
+  }
+  if (warningLimitsM && exceedsAnyLimit(swing.smoothedDistancesM, warningLimitsM)) {
+    driftDetectedAt = fix.t;
+  }
+  return { noise, steadyFilter, swing, warningLimitsM, driftDetectedAt, survey };
+}
+
+/** Discards whatever the change from `previousSetup` to `setup` invalidates. */
+export function adjustDetection(
+  detection: Detection,
+  latestFix: TimedPosition,
+  previousSetup: AnchorSetup,
+  setup: AnchorSetup,
+): Detection {
+  const hasPinMoved = getDistanceM(previousSetup.anchor, setup.anchor) > 0;
+  if (hasPinMoved || setup.rodeM !== previousSetup.rodeM) {
+    const { noise } = detection;
+    return {
+      ...createDetection(),
+      noise,
+      steadyFilter: updateSteadyFilter(null, latestFix, setup, noise),
+    };
+  }
+  // With a manual radius, widening the circle is how the user records more rode.
+  const isWider = getSwingCircle(setup).radiusM > getSwingCircle(previousSetup).radiusM;
+  return isWider ? { ...detection, ...UNLEARNT_SWING } : detection;
 }

@@ -2,154 +2,137 @@ import { z } from 'zod';
 
 import { getDistanceM, getOffset } from '../geo/geodesy';
 import type { Position } from '../geo/position';
-import {
-  minuteMeansSchema,
-  timedPositionSchema,
-  updateMinuteMeans,
-  type TimedPosition,
-} from './minuteMeans';
-import { getElapsedS } from './smoothing';
-import { clamp } from './statistics';
+import { covarianceSchema, getMinorDeviation } from './covariance';
+import { jumpCounterSchema, updateJumpCounter } from './jumpCounter';
+import { minuteMeansSchema, updateMinuteMeans, type TimedPosition } from './minuteMeans';
 
-/** Receivers with a clear sky stay below the first scatter, and obstructed ones above the second. */
-const CLEAR_SCATTER_M = 2.8;
-const POOR_SCATTER_M = 3.4;
-/** Until it is measured, the scatter is assumed to lie between the two. */
+/** A clear sky gives a scatter of 1.5 to 2.5 m, and poor reception 4 m or more. */
+const JUMPY_SCATTER_M = 3.5;
+/** Three jumps within a few minutes. */
+const JUMPY_JUMP_COUNT = 2.1;
+/** One jump within the last three minutes. */
+const RECENT_JUMP_COUNT = 0.7;
+
+/** The assumed scatter until it is measured, and its weight in samples. */
 const PRIOR_SCATTER_M = 3;
 const PRIOR_SAMPLE_COUNT = 4;
 /** Poor reception has quiet spells of up to an hour, which the average has to outlast. */
 const MAX_SAMPLE_COUNT = 120;
+/** A shorter average notices when reception worsens, as when the phone is taken below deck. */
+const RECENT_SAMPLE_COUNT = 15;
+/** Discounts the shorter average by its sampling error. */
+const RECENT_SCATTER_WEIGHT = 0.8;
 /** Bounds the influence of a single event, such as the phone being moved. */
-const MAX_SAMPLE_M = 10;
-/** Net travel over three minute means beyond which the boat itself is taken to be moving. */
-const MAX_TRAVEL_M = 15;
-/** Scales a cross-track deviation to the value that the same noise gives along the rode. */
-const CROSS_TRACK_SCALE = 5;
+const MAX_SAMPLE_M = 12;
+/** Net travel in two minutes beyond which the boat itself is taken to be moving. */
+const MAX_TRAVEL_M = 20;
+/** GPS error in an arbitrary direction, relative to its direction of least spread. */
+const TYPICAL_ANISOTROPY = 1.35;
+const MAX_ANISOTROPY = 2.2;
 
-const UNCERTAINTY_SAMPLE_COUNT = 8;
-const MAX_UNCERTAINTY = 0.35;
-const MARGIN_SCATTER_RATIO = 3.2;
-const MAX_MARGIN_M = 20;
-
-/** A jump exceeds what a boat covers at 8 knots by this distance. */
-const JUMP_DISTANCE_M = 8;
-const MAX_BOAT_SPEED_M_PER_S = 4;
-const JUMP_MEMORY_S = 600;
-const JUMPY_JUMP_COUNT = 2.5;
+/** A boat under way covers more than this in a minute. */
+const MAX_STATIONARY_TRAVEL_M = 60;
+const MAX_ANCHORED_SPEED_M_PER_S = 1.5;
+const MAX_UNDER_WAY_SPEED_M_PER_S = 4;
 
 export const gpsNoiseSchema = z.object({
-  previousFix: timedPositionSchema.nullable(),
   minuteMeans: minuteMeansSchema,
+  jumps: jumpCounterSchema,
+  /** A sample is the second difference of three minute means, in which steady motion cancels. */
   sampleCount: z.number(),
-  /** Mean squares, in m², of the deviations along the rode and across the boat's track. */
+  /** Mean square of the samples along the rode, where the boat moves least, in m². */
   radialVariance: z.number(),
-  crossTrackVariance: z.number(),
-  /** Decays with a time constant of `JUMP_MEMORY_S`. */
-  jumpCount: z.number(),
+  recentRadialVariance: z.number(),
+  covariance: covarianceSchema,
 });
 
 /** GPS noise measured from the positions, since reported accuracy often understates it. */
 export type GpsNoise = z.infer<typeof gpsNoiseSchema>;
 
-type MeanTriple = [TimedPosition, TimedPosition, TimedPosition];
+type MeanTriple = [Position, Position, Position];
 
 export function createGpsNoise(): GpsNoise {
+  const variance = PRIOR_SCATTER_M ** 2;
+  const minorVariance = variance / TYPICAL_ANISOTROPY ** 2;
   return {
-    previousFix: null,
     minuteMeans: { pending: null, completed: [] },
+    jumps: { referenceFix: null, count: 0 },
     sampleCount: PRIOR_SAMPLE_COUNT,
-    radialVariance: PRIOR_SCATTER_M ** 2,
-    crossTrackVariance: PRIOR_SCATTER_M ** 2,
-    jumpCount: 0,
+    radialVariance: variance,
+    recentRadialVariance: variance,
+    covariance: { xx: minorVariance, yy: minorVariance, xy: 0 },
   };
 }
 
-/** Second difference of the distance from `anchor`. Swinging and steady dragging both cancel. */
-function getRadialDeviationM([first, middle, last]: MeanTriple, anchor: Position): number {
-  const outerSumM = getDistanceM(anchor, first) + getDistanceM(anchor, last);
-  return Math.abs(outerSumM - 2 * getDistanceM(anchor, middle));
+function getSecondDifference([a, b, c]: MeanTriple, getValue: (mean: Position) => number): number {
+  return getValue(a) - 2 * getValue(b) + getValue(c);
 }
 
-/** Smallest height of the triangle. Any motion along one line cancels. */
-function getCrossTrackDeviationM([first, middle, last]: MeanTriple): number {
-  const toFirst = getOffset(middle, first);
-  const toLast = getOffset(middle, last);
-  const doubleArea = Math.abs(toFirst.eastM * toLast.northM - toFirst.northM * toLast.eastM);
-  const longestSideM = Math.max(
-    getDistanceM(first, middle),
-    getDistanceM(middle, last),
-    getDistanceM(first, last),
-  );
-  return longestSideM === 0 ? 0 : (CROSS_TRACK_SCALE * doubleArea) / longestSideM;
+function updateMean(mean: number, value: number, sampleCount: number): number {
+  return mean + (value - mean) / sampleCount;
+}
+
+function addPlanarSample(noise: GpsNoise, means: MeanTriple): GpsNoise {
+  const sampleCount = Math.min(noise.sampleCount + 1, MAX_SAMPLE_COUNT);
+  const eastM = getSecondDifference(means, (mean) => getOffset(means[0], mean).eastM);
+  const northM = getSecondDifference(means, (mean) => getOffset(means[0], mean).northM);
+  const covariance = {
+    xx: updateMean(noise.covariance.xx, eastM * eastM, sampleCount),
+    yy: updateMean(noise.covariance.yy, northM * northM, sampleCount),
+    xy: updateMean(noise.covariance.xy, eastM * northM, sampleCount),
+  };
+  return { ...noise, sampleCount, covariance };
+}
+
+function addRadialSample(noise: GpsNoise, means: MeanTriple, anchor: Position): GpsNoise {
+  const sampleM = getSecondDifference(means, (mean) => getDistanceM(anchor, mean));
+  const square = Math.min(sampleM ** 2, MAX_SAMPLE_M ** 2);
+  const recentSampleCount = Math.min(noise.sampleCount, RECENT_SAMPLE_COUNT);
+  return {
+    ...noise,
+    radialVariance: updateMean(noise.radialVariance, square, noise.sampleCount),
+    recentRadialVariance: updateMean(noise.recentRadialVariance, square, recentSampleCount),
+  };
 }
 
 function addSample(noise: GpsNoise, anchor: Position | null): GpsNoise {
   const [last, middle, first] = noise.minuteMeans.completed;
-  if (!first || !middle || !last || getDistanceM(first, last) > MAX_TRAVEL_M) return noise;
+  if (!first || !middle || !last) return noise;
+  const hasJumped = noise.jumps.count >= RECENT_JUMP_COUNT;
+  if (getDistanceM(first, last) > MAX_TRAVEL_M && !hasJumped) return noise;
 
-  const crossTrackM = getCrossTrackDeviationM([first, middle, last]);
-  const radialM = anchor ? getRadialDeviationM([first, middle, last], anchor) : crossTrackM;
-  const sampleCount = Math.min(noise.sampleCount + 1, MAX_SAMPLE_COUNT);
-  const updateVariance = (variance: number, sampleM: number) =>
-    variance + (Math.min(sampleM, MAX_SAMPLE_M) ** 2 - variance) / sampleCount;
-  return {
-    ...noise,
-    sampleCount,
-    radialVariance: updateVariance(noise.radialVariance, radialM),
-    crossTrackVariance: updateVariance(noise.crossTrackVariance, crossTrackM),
-  };
+  const next = addPlanarSample(noise, [first, middle, last]);
+  if (anchor) return addRadialSample(next, [first, middle, last], anchor);
+  const variance = (TYPICAL_ANISOTROPY * getMinorDeviation(next.covariance)) ** 2;
+  return { ...next, radialVariance: variance, recentRadialVariance: variance };
 }
 
-function countJumps({ previousFix, jumpCount }: GpsNoise, fix: TimedPosition): number {
-  if (!previousFix) return jumpCount;
-  const elapsedS = getElapsedS(previousFix, fix);
-  const isJump =
-    getDistanceM(previousFix, fix) > JUMP_DISTANCE_M + MAX_BOAT_SPEED_M_PER_S * elapsedS;
-  return jumpCount * Math.exp(-elapsedS / JUMP_MEMORY_S) + (isJump ? 1 : 0);
+function isStationary({ minuteMeans }: GpsNoise): boolean {
+  const [last, previous] = minuteMeans.completed;
+  return !!last && !!previous && getDistanceM(previous, last) <= MAX_STATIONARY_TRAVEL_M;
 }
 
-/** Adds one fix. `anchor` is null before the anchor is down. */
+/** Adds one fix. Without an `anchor`, only the direction of least spread is measured. */
 export function updateGpsNoise(
   noise: GpsNoise,
   { lat, lon, t }: TimedPosition,
   anchor: Position | null = null,
 ): GpsNoise {
   const fix = { lat, lon, t };
+  const maxSpeedMPerS =
+    anchor || isStationary(noise) ? MAX_ANCHORED_SPEED_M_PER_S : MAX_UNDER_WAY_SPEED_M_PER_S;
   const minuteMeans = updateMinuteMeans(noise.minuteMeans, fix);
-  const next = { ...noise, previousFix: fix, minuteMeans, jumpCount: countJumps(noise, fix) };
+  const next = { ...noise, minuteMeans, jumps: updateJumpCounter(noise.jumps, fix, maxSpeedMPerS) };
   return minuteMeans.completed === noise.minuteMeans.completed ? next : addSample(next, anchor);
 }
 
-/** The boat's own motion can only add to either variance, so the smaller is the better estimate. */
 export function getScatterM(noise: GpsNoise): number {
-  return Math.sqrt(Math.min(noise.radialVariance, noise.crossTrackVariance));
-}
-
-/** A short measurement often misses the excursions, so it is scaled up. */
-function getScatterBoundM(noise: GpsNoise): number {
-  return (
-    getScatterM(noise) *
-    (1 + Math.min(MAX_UNCERTAINTY, UNCERTAINTY_SAMPLE_COUNT / noise.sampleCount))
-  );
-}
-
-/** 0 under a clear sky, rising to 1 with poor reception. */
-export function getNoiseLevel(noise: GpsNoise): number {
-  return clamp(
-    (getScatterBoundM(noise) - CLEAR_SCATTER_M) / (POOR_SCATTER_M - CLEAR_SCATTER_M),
-    0,
-    1,
-  );
-}
-
-/** Allowance for the multipath excursions that come with poor reception. Zero under a clear sky. */
-export function getNoiseMarginM(noise: GpsNoise): number {
-  return Math.min(
-    MAX_MARGIN_M,
-    getNoiseLevel(noise) * MARGIN_SCATTER_RATIO * getScatterBoundM(noise),
-  );
+  const recentScatterM = RECENT_SCATTER_WEIGHT * Math.sqrt(noise.recentRadialVariance);
+  const radialScatterM = Math.max(Math.sqrt(noise.radialVariance), recentScatterM);
+  // When the pin is misplaced, yaw appears as movement along the rode.
+  return Math.min(radialScatterM, MAX_ANISOTROPY * getMinorDeviation(noise.covariance));
 }
 
 export function isNoiseJumpy(noise: GpsNoise): boolean {
-  return getScatterM(noise) >= POOR_SCATTER_M || noise.jumpCount >= JUMPY_JUMP_COUNT;
+  return getScatterM(noise) >= JUMPY_SCATTER_M || noise.jumps.count >= JUMPY_JUMP_COUNT;
 }

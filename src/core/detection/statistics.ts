@@ -2,12 +2,8 @@ export function clamp(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 
-export function getSum(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
 export function getMean(values: number[]): number {
-  return getSum(values) / values.length;
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
 export function getStandardDeviation(values: number[]): number {

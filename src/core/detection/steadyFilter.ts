@@ -4,12 +4,13 @@ import type { AnchorSetup } from '../anchor/anchorSetup';
 import { findBreach, type Breach } from '../anchor/boundaries';
 import { getSwingCircle } from '../anchor/swingCircle';
 import { getDistanceM } from '../geo/geodesy';
-import { getNoiseLevel, getNoiseMarginM, type GpsNoise } from './gpsNoise';
+import type { GpsNoise } from './gpsNoise';
 import { timedPositionSchema, type TimedPosition } from './minuteMeans';
+import { getSteadyAllowance } from './noiseAllowance';
 import { getElapsedS, getSmoothingWeight, interpolatePosition } from './smoothing';
 
 const CLEAR_TIME_CONSTANT_S = 3;
-const POOR_TIME_CONSTANT_S = 40;
+const POOR_TIME_CONSTANT_S = 45;
 /** Faster than a boat drags, and slow enough that a brief jump of any size moves the filter little. */
 const MAX_SPEED_M_PER_S = 1.5;
 /** No GPS excursion lasts this long, so a boat that stays outside the limit loses its margin. */
@@ -24,10 +25,10 @@ export const steadyFilterSchema = z.object({
 
 export type SteadyFilter = z.infer<typeof steadyFilterSchema>;
 
-function filterPosition(previous: TimedPosition, fix: TimedPosition, noise: GpsNoise) {
+function filterPosition(previous: TimedPosition, fix: TimedPosition, noiseLevel: number) {
   const elapsedS = getElapsedS(previous, fix);
   const timeConstantS =
-    CLEAR_TIME_CONSTANT_S + getNoiseLevel(noise) * (POOR_TIME_CONSTANT_S - CLEAR_TIME_CONSTANT_S);
+    CLEAR_TIME_CONSTANT_S + noiseLevel * (POOR_TIME_CONSTANT_S - CLEAR_TIME_CONSTANT_S);
   const distanceM = getDistanceM(previous, fix);
   const maxWeight = distanceM === 0 ? 1 : (MAX_SPEED_M_PER_S * elapsedS) / distanceM;
   const weight = Math.min(getSmoothingWeight(elapsedS, timeConstantS), maxWeight);
@@ -41,8 +42,8 @@ export function updateSteadyFilter(
   setup: AnchorSetup,
   noise: GpsNoise,
 ): SteadyFilter {
-  const position = filterPosition(filter?.position ?? fix, fix, noise);
-  const noiseMarginM = getNoiseMarginM(noise);
+  const { level, marginM: noiseMarginM } = getSteadyAllowance(noise);
+  const position = filterPosition(filter?.position ?? fix, fix, level);
   if (getDistanceM(setup.anchor, position) <= getSwingCircle(setup).limitM) {
     return { position, marginM: noiseMarginM, outsideSince: null };
   }

@@ -4,19 +4,15 @@ import { getBearingDeg, getDistanceM, normalizeLongitude } from '../geo/geodesy'
 import { positionSchema, type Position } from '../geo/position';
 import { getElapsedS, getSmoothingWeight, interpolatePosition } from './smoothing';
 import { clamp, roundToDecimetre } from './statistics';
+import { HISTORY_MINUTES, mapTimescales, timescaleDistancesSchema } from './timescales';
 
-const HISTORY_MINUTES = 150;
 const SAMPLE_INTERVAL_S = 5;
-const RECENT_SAMPLE_COUNT = 12;
+const RECENT_SAMPLE_COUNT = 8;
 
-const FAST_TIME_CONSTANT_S = 6;
-const SLOW_TIME_CONSTANT_S = 90;
-/** Limits how far a GPS jump moves the smoothed distances. */
-const MAX_SPEED_M_PER_S = 0.5;
 const USUAL_POSITION_MINUTES = 30;
 
 /** Someone who carries the phone aft covers this distance within this time. */
-const STEP_DISTANCE_M = 6.5;
+const STEP_DISTANCE_M = 7;
 const STEP_DURATION_S = 15;
 
 /** Speed is timed over this distance, which is well above GPS noise. */
@@ -28,12 +24,12 @@ const distanceSampleSchema = z.object({ t: z.number(), distanceM: z.number() });
 export const swingHistorySchema = z.object({
   /** Time of the latest fix. */
   t: z.number(),
-  fastDistanceM: z.number(),
-  slowDistanceM: z.number(),
+  smoothedDistancesM: timescaleDistancesSchema,
   recentSamples: z.array(distanceSampleSchema),
   minuteDistancesM: z.array(z.number()),
   /** Time of the latest sudden outward step. */
   steppedAt: z.number().nullable(),
+  /** Mean position over about `USUAL_POSITION_MINUTES`. */
   usualPosition: positionSchema.nullable(),
   /** Angle at the anchor between the latest minute mean and `usualPosition`. */
   turnDeg: z.number(),
@@ -45,8 +41,7 @@ type DistanceSample = z.infer<typeof distanceSampleSchema>;
 export function createSwingHistory({ t, distanceM }: DistanceSample): SwingHistory {
   return {
     t,
-    fastDistanceM: distanceM,
-    slowDistanceM: distanceM,
+    smoothedDistancesM: mapTimescales(() => distanceM),
     recentSamples: [],
     minuteDistancesM: [],
     steppedAt: null,
@@ -72,16 +67,15 @@ function addRecentSample(samples: DistanceSample[], fix: DistanceSample): Distan
 
 export function addSwingFix(history: SwingHistory, fix: DistanceSample): SwingHistory {
   const elapsedS = getElapsedS(history, fix);
-  const maxChangeM = MAX_SPEED_M_PER_S * elapsedS;
-  const smoothDistance = (previousM: number, timeConstantS: number) => {
+  const smoothedDistancesM = mapTimescales(({ timeConstantS, maxSpeedMPerS }, name) => {
+    const previousM = history.smoothedDistancesM[name];
     const changeM = getSmoothingWeight(elapsedS, timeConstantS) * (fix.distanceM - previousM);
-    return previousM + clamp(changeM, -maxChangeM, maxChangeM);
-  };
+    return previousM + clamp(changeM, -maxSpeedMPerS * elapsedS, maxSpeedMPerS * elapsedS);
+  });
   return {
     ...history,
     t: fix.t,
-    fastDistanceM: smoothDistance(history.fastDistanceM, FAST_TIME_CONSTANT_S),
-    slowDistanceM: smoothDistance(history.slowDistanceM, SLOW_TIME_CONSTANT_S),
+    smoothedDistancesM,
     recentSamples: addRecentSample(history.recentSamples, fix),
     steppedAt: isOutwardStep(history.recentSamples, fix) ? fix.t : history.steppedAt,
   };

@@ -1,24 +1,18 @@
 import type { AnchorSetup } from '../anchor/anchorSetup';
-import { resetSwing } from '../detection/detection';
+import { adjustDetection } from '../detection/detection';
 import { getDistanceM } from '../geo/geodesy';
 import { closeAlarm } from './alarmTransitions';
 import { judgeFix } from './judgeFix';
 import type { WatchState } from './watchState';
-
-function hasSwingChanged(previous: AnchorSetup, next: AnchorSetup): boolean {
-  return previous.rodeM !== next.rodeM || getDistanceM(previous.anchor, next.anchor) > 0;
-}
 
 /** Replaces the setup and judges the last accepted fix against it. */
 export function applyAdjustment(state: WatchState, setup: AnchorSetup): WatchState {
   const { acceptedFix, settings } = state;
   if (!acceptedFix) return { ...state, setup };
 
-  const detection = hasSwingChanged(state.setup, setup)
-    ? resetSwing(state.detection)
-    : state.detection;
+  const detection = adjustDetection(state.detection, acceptedFix, state.setup, setup);
   const breach = judgeFix(acceptedFix, { setup, settings, detection });
-  const next: WatchState = {
+  let next: WatchState = {
     ...state,
     setup,
     detection,
@@ -27,7 +21,8 @@ export function applyAdjustment(state: WatchState, setup: AnchorSetup): WatchSta
     consecutiveBreachCount: breach ? Math.max(1, state.consecutiveBreachCount) : 0,
     acknowledgedExcessM: Math.min(state.acknowledgedExcessM, breach?.excessM ?? 0),
   };
-  if (breach) return next;
-  // Redrawing the zone around the boat is a deliberate response, so it acknowledges the alarm.
-  return closeAlarm(next, 'drag', { ackAt: state.clock.nowMs, isCauseActive: false });
+  // Redrawing the zone around the boat is a deliberate response, so it acknowledges the alarms.
+  const acknowledgement = { ackAt: state.clock.nowMs, isCauseActive: false };
+  if (!detection.swing) next = closeAlarm(next, 'drag_warning', acknowledgement);
+  return breach ? next : closeAlarm(next, 'drag', acknowledgement);
 }

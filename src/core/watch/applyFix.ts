@@ -19,7 +19,7 @@ function isImplausibleJump(from: WatchFix, to: WatchFix): boolean {
 
 function acceptFix(state: WatchState, fix: WatchFix): WatchState {
   const { setup, settings } = state;
-  const detection = updateDetection(state.detection, fix, setup);
+  const detection = updateDetection(state.detection, fix, setup, settings.steadyGps);
   const breach = judgeFix(fix, { setup, settings, detection });
   return {
     ...state,

@@ -20,7 +20,7 @@ export function isDriftSuspected({ detection, clock }: WatchState): boolean {
 export function getMotion(state: WatchState): Motion {
   const isOutsideCircle = state.breach?.boundary === 'circle' && isBreachConfirmed(state);
   if (isOutsideCircle || isDriftSuspected(state)) return 'moving';
-  return state.detection.warningLimits ? 'holding' : 'settling';
+  return state.detection.warningLimitsM ? 'holding' : 'settling';
 }
 
 /** Speed away from the anchor. Null unless the boat is moving and has gone far enough to time. */

@@ -10,7 +10,7 @@ export function startExcursion(state: WatchState): WatchState {
   if (!acceptedFix || !detection.swing) return { ...state, excursion: null };
   const excursion = {
     startedAt: clock.nowMs,
-    originDistanceM: detection.swing.slowDistanceM,
+    originDistanceM: detection.swing.smoothedDistancesM.slow,
     peakDistanceM: acceptedFix.distanceM,
     isJump: false,
   };
