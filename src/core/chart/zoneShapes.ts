@@ -1,23 +1,19 @@
-import { SCOPE_PRESETS, type AnchorSetup } from '../anchor/anchorSetup';
+import type { AnchorSetup } from '../anchor/anchorSetup';
 import { getSectorWidthDeg, SECTOR_EXEMPT_RADIUS_M } from '../anchor/boundaries';
-import { getReachM, getRodeM, getSwingCircle } from '../anchor/swingCircle';
+import { getSwingCircle } from '../anchor/swingCircle';
 import { projectPosition, type Point, type Viewport } from './camera';
 import type { ChartPalette } from './chartPalette';
 import type { ChartScene } from './scene';
+import { getScopeRings } from './scopeRings';
 import {
   createCircle,
-  createLabel,
   createPath,
   formatPoint,
   formatPolyline,
   getPolarPoint,
   type Shape,
 } from './shapes';
-
-/** A smaller scope ring would put its label on the anchor symbol. */
-const MIN_SCOPE_RING_RADIUS = 34;
-/** Each label has its own bearing, so labels of close rings do not overlap. */
-const SCOPE_LABEL_BEARINGS_DEG = { 3: 325, 5: 345, 7: 5 };
+import { createZoneLabels } from './zoneLabels';
 
 function getForbiddenStyle({ alarm }: ChartPalette) {
   return { fill: alarm, fillOpacity: 0.2, stroke: alarm, strokeWidth: 1.5 };
@@ -65,18 +61,9 @@ function createCircleShapes(
   return [...shapes, marginRing];
 }
 
-/** The swing radius that each preset scope would give at this depth. */
-function getScopeRings(setup: AnchorSetup, { metresPerPoint }: Viewport) {
-  return SCOPE_PRESETS.map((scope) => {
-    const reachM = getReachM({ ...setup, rodeM: getRodeM(setup.depthM, scope) });
-    return { scope, reachM, radius: (reachM + setup.boatLengthM) / metresPerPoint };
-  }).filter(({ reachM, radius }) => reachM > 0 && radius >= MIN_SCOPE_RING_RADIUS);
-}
-
 function createScopeShapes(setup: AnchorSetup, viewport: Viewport, palette: ChartPalette): Shape[] {
   const center = projectPosition(viewport, setup.anchor);
-  const rings = getScopeRings(setup, viewport);
-  const circles = rings.map(({ scope, radius }) =>
+  return getScopeRings(setup, viewport).map(({ scope, radius }) =>
     createCircle(center, radius, {
       id: `scope-ring-${scope}`,
       stroke: palette.ink,
@@ -85,11 +72,6 @@ function createScopeShapes(setup: AnchorSetup, viewport: Viewport, palette: Char
       strokeDasharray: '0.1 5',
     }),
   );
-  const labels = rings.flatMap(({ scope, radius }) => {
-    const point = getPolarPoint(center, SCOPE_LABEL_BEARINGS_DEG[scope], radius);
-    return createLabel(`scope-label-${scope}`, `${scope}:1`, point, palette);
-  });
-  return [...circles, ...labels];
 }
 
 /** The part of a ring that runs clockwise from `fromDeg` for `widthDeg`. */
@@ -137,19 +119,12 @@ function createKeepOutShapes(
   viewport: Viewport,
   palette: ChartPalette,
 ): Shape[] {
-  return setup.keepOut.flatMap((area, index) => {
+  return setup.keepOut.map((area, index) => {
     const points = area.map((vertex) => projectPosition(viewport, vertex));
-    const labelPoint = {
-      x: points.reduce((sum, { x }) => sum + x, 0) / points.length,
-      y: points.reduce((sum, { y }) => sum + y, 0) / points.length,
-    };
-    return [
-      createPath(`${formatPolyline(points)}Z`, {
-        id: `keep-out-${index}`,
-        ...getForbiddenStyle(palette),
-      }),
-      ...createLabel(`keep-out-label-${index}`, 'Keep out', labelPoint, palette),
-    ];
+    return createPath(`${formatPolyline(points)}Z`, {
+      id: `keep-out-${index}`,
+      ...getForbiddenStyle(palette),
+    });
   });
 }
 
@@ -166,5 +141,6 @@ export function createZoneShapes(
     ...createSectorShapes(setup, viewport, palette),
     ...createKeepOutShapes(setup, viewport, palette),
     ...createScopeShapes(setup, viewport, palette),
+    ...createZoneLabels(setup, viewport, palette),
   ];
 }
