@@ -1,4 +1,4 @@
-import type { ChartScene } from '@core/chart/scene';
+import type { ChartMarker, ChartScene } from '@core/chart/scene';
 import { createWatchBoat } from '@core/chart/watchBoat';
 import { getStaleTimeoutMs } from '@core/settings/settings';
 import { useServices, useServiceState, useSettings } from '@state/servicesContext';
@@ -13,10 +13,15 @@ export function useLiveScene(): ChartScene {
   const watchTrack = useServiceState(liveTrack.store, (state) => state.fixes);
   const approachTrack = useServiceState(anchorDraft.approach.store, (state) => state.track);
   const fix = useServiceState(position.store, (state) => state.fix);
+  const offeredAnchor = useServiceState(anchorDraft.anchorOffer.store, (state) => state.anchor);
 
   if (watch) {
     const boat = createWatchBoat(watch, getStaleTimeoutMs(settings));
-    return { setup: watch.setup, boat, track: watchTrack, nowMs: watch.nowMs };
+    const markers: ChartMarker[] = offeredAnchor
+      ? [{ id: 'offered-anchor', kind: 'suggested_anchor', position: offeredAnchor }]
+      : [];
+    const marginM = watch.steadyMarginM ?? 0;
+    return { setup: watch.setup, boat, track: watchTrack, nowMs: watch.nowMs, markers, marginM };
   }
   const boat = fix && { position: fix, accuracyM: fix.accuracyM };
   return { setup: null, boat, track: approachTrack, nowMs: approachTrack.at(-1)?.t ?? 0 };

@@ -1,6 +1,8 @@
 import { createReadinessLines, type ReadinessLine } from '@core/readiness/readinessLines';
 import { useServices, useServiceState, useSettings } from '@state/servicesContext';
 
+import { useFollowedBoatName } from '../crew/followHooks';
+
 /** Null until the device checks have been read. */
 export function useReadinessLines(): ReadinessLine[] | null {
   const { readiness, position, inputs } = useServices();
@@ -9,5 +11,10 @@ export function useReadinessLines(): ReadinessLine[] | null {
   const isGpsJumpy = useServiceState(readiness.steadyGps.store, (state) => state.isGpsJumpy);
   const battery = useServiceState(inputs.store, (state) => state.battery);
   const settings = useSettings();
-  return results && createReadinessLines({ results, accuracyM, isGpsJumpy, battery, settings });
+  const isCrewPhone = useFollowedBoatName() !== null;
+  if (!results) return null;
+
+  const lines = createReadinessLines({ results, accuracyM, isGpsJumpy, battery, settings });
+  // Steady GPS has an effect only on the phone that runs the watch.
+  return isCrewPhone ? lines.filter(({ id }) => id !== 'steadyGps') : lines;
 }

@@ -35,7 +35,7 @@ test('an armed header shows every reading', async () => {
   await app.advanceTime(3);
   await renderHeader(app);
   expect(screen.getByText('Armed')).toBeVisible();
-  expect(screen.getByText('Limit 25 m')).toBeVisible();
+  expect(screen.getByText('Settling · Limit 25 m')).toBeVisible();
   for (const label of [
     'Distance from anchor: 12 m',
     'To anchor: 225°T',
@@ -84,4 +84,13 @@ test('an alarm inside the circle names the boundary that was crossed', async () 
   await app.sendFix(22, { bearingDeg: 225 });
   await renderHeader(app);
   expect(screen.getByText('Out of sector')).toBeVisible();
+});
+
+test('an open alarm shows no motion word, even with the boat back inside', async () => {
+  const app = await startArmedApp();
+  await app.sendFix(40);
+  await app.sendFix(10);
+  await renderHeader(app);
+  expect(screen.getByText('Alarm')).toBeVisible();
+  expect(screen.getByText('Limit 25 m')).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { getSwingCircle } from '@core/anchor/swingCircle';
+import { getEffectiveLimitM } from '@core/anchor/swingCircle';
 import type { Palette } from '@core/theme/palette';
 import { formatDistance } from '@core/units/length';
 import { useSettings } from '@state/servicesContext';
@@ -40,16 +40,15 @@ function LimitGauge({ fraction, color }: { fraction: number; color: string }) {
   );
 }
 
-/** The card at the top of the chart. `qualifier` is one more word on the state, such as "Holding". */
-export function WatchHeader({ qualifier }: { qualifier?: string | null }) {
+/** The card at the top of the chart. */
+export function WatchHeader() {
   const watch = useDisplayedWatch();
   const settings = useSettings();
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const { word, icon, tone, detail, currentFix } = summarizeWatch(watch, settings);
   const palette = usePalette();
   const colors = getCardColors(palette, tone);
-  const limitFraction =
-    watch && currentFix ? currentFix.distanceM / getSwingCircle(watch.setup).limitM : 0;
+  const limitFraction = watch && currentFix ? currentFix.distanceM / getEffectiveLimitM(watch) : 0;
 
   return (
     <View
@@ -73,7 +72,7 @@ export function WatchHeader({ qualifier }: { qualifier?: string | null }) {
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={{ color: colors.muted }}
           >
-            {qualifier && currentFix ? `${qualifier} · ${detail}` : detail}
+            {detail}
           </Text>
         </View>
         {watch && (

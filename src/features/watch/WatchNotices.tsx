@@ -7,9 +7,10 @@ import { Notice } from '@ui/components/Notice';
 import { PRESSED_OPACITY, RADIUS } from '@ui/metrics';
 import { usePalette } from '@ui/theme';
 
+import { DetectionOffer } from '../detection/DetectionOffer';
 import { describeDisabledAlerts, describeStorageFault } from './standingNotices';
 
-/** At most two notices, so that they never bury the chart: disabled alerts and storage faults. */
+/** Disabled alerts, storage faults and offers. Each kind takes one notice at most. */
 export const WatchNotices = memo(function WatchNotices() {
   const router = useRouter();
   const disabledAlerts = describeDisabledAlerts(useSettings());
@@ -32,6 +33,7 @@ export const WatchNotices = memo(function WatchNotices() {
           <Notice icon="content-save-alert-outline" message={storageFault} />
         </View>
       )}
+      <DetectionOffer />
     </>
   );
 });

@@ -1,8 +1,9 @@
 import { findBreach, type Boundary } from '@core/anchor/boundaries';
-import { getSwingCircle } from '@core/anchor/swingCircle';
+import { getEffectiveLimitM } from '@core/anchor/swingCircle';
 import { isFixCurrent } from '@core/chart/watchBoat';
 import { getStaleTimeoutMs, type Settings } from '@core/settings/settings';
 import { formatDistance, formatRadius, type UnitSystem } from '@core/units/length';
+import type { Motion } from '@core/watch/detectionSelectors';
 import type { WatchStatus } from '@core/watch/watchSelectors';
 import type { WatchSnapshot } from '@core/watch/watchSnapshot';
 import type { WatchFix } from '@core/watch/watchState';
@@ -27,6 +28,18 @@ const STATUS_PRESENTATIONS: Record<WatchStatus, StatusPresentation> = {
   ended: IDLE,
 };
 
+const MOTION_WORDS: Record<Motion, string> = {
+  settling: 'Settling',
+  holding: 'Holding',
+  moving: 'Moving',
+};
+
+const ARMED_AND_MOVING: StatusPresentation = {
+  word: 'Armed',
+  icon: 'shield-alert',
+  tone: 'caution',
+};
+
 const ZONE_BREACH_DETAILS: Partial<Record<Boundary, string>> = {
   sector: 'Out of sector',
   keep_out: 'In keep-out area',
@@ -38,11 +51,15 @@ interface WatchSummary extends StatusPresentation {
   currentFix: WatchFix | null;
 }
 
-function describeLimit({ setup, status }: WatchSnapshot, fix: WatchFix, units: UnitSystem): string {
-  const limit = formatRadius(getSwingCircle(setup).limitM, units);
-  const breach = status === 'alarm' ? findBreach(setup, fix) : null;
-  if (!breach) return `Limit ${limit}`;
-  return ZONE_BREACH_DETAILS[breach.boundary] ?? `Past ${limit} limit`;
+function describeLimit(watch: WatchSnapshot, fix: WatchFix, units: UnitSystem): string {
+  const { setup, status, motion } = watch;
+  const limitM = getEffectiveLimitM(watch);
+  const limit = formatRadius(limitM, units);
+  if (status !== 'alarm')
+    return motion ? `${MOTION_WORDS[motion]} · Limit ${limit}` : `Limit ${limit}`;
+  const breach = findBreach(setup, fix);
+  const zoneDetail = breach && ZONE_BREACH_DETAILS[breach.boundary];
+  return zoneDetail ?? (fix.distanceM > limitM ? `Past ${limit} limit` : `Limit ${limit}`);
 }
 
 function describeLastFix({ fix }: WatchSnapshot, units: UnitSystem): string {
@@ -56,5 +73,7 @@ export function summarizeWatch(watch: WatchSnapshot | null, settings: Settings):
   const detail = currentFix
     ? describeLimit(watch, currentFix, settings.units)
     : describeLastFix(watch, settings.units);
-  return { ...STATUS_PRESENTATIONS[watch.status], detail, currentFix };
+  const isArmedAndMoving = watch.status === 'armed' && watch.motion === 'moving';
+  const presentation = isArmedAndMoving ? ARMED_AND_MOVING : STATUS_PRESENTATIONS[watch.status];
+  return { ...presentation, detail, currentFix };
 }
