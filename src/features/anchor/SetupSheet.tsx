@@ -7,6 +7,7 @@ import { ConfirmDialog } from '@ui/components/ConfirmDialog';
 import { LinkRow } from '@ui/components/Row';
 import { Sheet } from '@ui/components/Sheet';
 
+import { ZonesRow } from '../zones/ZonesRow';
 import { DraftStatus } from './DraftStatus';
 import { MoreOptions } from './MoreOptions';
 import { RodeFields } from './RodeFields';
@@ -55,6 +56,7 @@ export function SetupSheet({ draft }: { draft: AnchorDraft }) {
           onPress={() => anchorDraft.setPlacement(createPlacementForm(draft))}
         />
         <MoreOptions draft={draft} />
+        {draft.anchor && <ZonesRow zones={draft.values} />}
       </Sheet>
       {isConfirmingDiscard && (
         <ConfirmDialog

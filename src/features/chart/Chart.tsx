@@ -30,11 +30,16 @@ export type { ChartController, ChartHandle };
 /** What the scale bar and the legend take from the circle's room, beyond the fit's own padding. */
 const CORNER_HEIGHTS = { scaleBar: 20, withLegend: 66 };
 
+/** Keeps handles away from the screen's sides, where a drag is Android's Back gesture. */
+const HANDLE_SIDE_CLEARANCE = 20;
+
 interface ChartProps {
   scene: ChartScene;
   showHeatmap?: boolean;
   /** Keeps the whole track in view, as well as the circle and the boat. */
   fitTrack?: boolean;
+  /** Further positions to keep in view. */
+  fitPositions?: readonly Position[];
   /** The edges that cards, buttons and sheets cover. The circle is fitted to the rest. */
   insets?: Partial<Insets>;
   handles?: readonly ChartHandle[];
@@ -47,6 +52,7 @@ function SizedChart({
   size,
   showHeatmap = false,
   fitTrack = false,
+  fitPositions = [],
   insets: partialInsets,
   handles = [],
   onPress,
@@ -57,14 +63,21 @@ function SizedChart({
   const palette = getChartPalette(useAppTheme().name, baseMap ? mapView : 'standard');
   const insets = { ...NO_INSETS, ...partialInsets };
   const cornerHeight = showHeatmap ? CORNER_HEIGHTS.withLegend : CORNER_HEIGHTS.scaleBar;
-  const fitInsets = { ...insets, bottom: insets.bottom + cornerHeight };
+  const sideClearance = handles.some(({ kind }) => kind === 'vertex') ? HANDLE_SIDE_CLEARANCE : 0;
+  const fitInsets = {
+    top: insets.top,
+    right: insets.right + sideClearance,
+    bottom: insets.bottom + cornerHeight,
+    left: insets.left + sideClearance,
+  };
   const { track, nowMs, boat } = scene;
   const hasAnchor = getSceneAnchor(scene) !== null;
   const hasPosition = hasAnchor || boat !== null || track.length > 0;
-  const positions = useMemo(
+  const trackPositions = useMemo(
     () => (fitTrack ? track.filter(({ accuracyM }) => accuracyM <= accuracyThresholdM) : []),
     [fitTrack, track, accuracyThresholdM],
   );
+  const positions = [...trackPositions, ...fitPositions];
   const { viewport, panBy, zoomBy, setLocked } = useChartCamera({
     fittedCamera: fitCamera(scene, size, { insets: fitInsets, positions }),
     size,

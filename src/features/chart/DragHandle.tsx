@@ -27,6 +27,7 @@ export interface ChartHandle {
   /** The accessible name. */
   label: string;
   kind: 'pin' | 'vertex' | 'midpoint';
+  isSelected?: boolean;
   onDrag?: (position: Position) => void;
   onDragEnd?: (position: Position) => void;
   onPress?: () => void;
@@ -85,18 +86,20 @@ export function DragHandle({ handle, viewport, onTouchChange }: DragHandleProps)
     backgroundColor: isMidpoint ? palette.surface : palette.accent,
     borderColor: isMidpoint ? palette.outline : palette.onAccent,
   };
-  const haloOpacity = isTouched ? 0.5 : 0.25;
+  const isHighlighted = isTouched || !!handle.isSelected;
+  const haloOpacity = isHighlighted ? 0.5 : 0.25;
   return (
     <GestureDetector gesture={Gesture.Race(pan, tap)}>
       <View
         accessible
         role="button"
         aria-label={handle.label}
+        accessibilityState={{ selected: handle.isSelected }}
         accessibilityActions={[{ name: 'activate' }, ...NUDGE_ACTIONS]}
         onAccessibilityAction={handleAccessibilityAction}
         style={[styles.target, { left: point.x, top: point.y }]}
       >
-        {(isTouched || handle.kind === 'pin') && (
+        {(isHighlighted || handle.kind === 'pin') && (
           <View style={[styles.halo, { backgroundColor: palette.accent, opacity: haloOpacity }]} />
         )}
         <View style={[styles.knob, knobStyle]}>
