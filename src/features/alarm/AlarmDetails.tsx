@@ -28,7 +28,9 @@ export function AlarmDetails({ topAlert, otherAlerts, watch }: AlarmDetailsProps
   const boatName = useServiceState(useServices().boat.store, ({ boat }) => boat?.name);
   return (
     <View style={styles.details}>
-      {topAlert.source === 'crew' && boatName && <WatchingBanner boatName={boatName} />}
+      {topAlert.source === 'crew' && boatName && (
+        <WatchingBanner showDistance boatName={boatName} />
+      )}
       <AcknowledgementNotice alarmId={topAlert.id} />
       {otherAlerts.map(({ id, kind, title, body }) => (
         <Notice

@@ -7,10 +7,21 @@ import { Column } from '../account/Column';
 import { RequestButton } from '../account/RequestButton';
 
 export function BoatActions({ boatName }: { boatName: string }) {
-  const { boat } = useServices();
+  const { anchorDraft, boat, watch } = useServices();
   const { role, isOwner } = useServiceState(boat.store, (state) => state);
+  const hasLocalWatch = useServiceState(watch.store, ({ state }) => state !== null);
+
+  /** A crew phone's chart has no Drop anchor, and leaving the crew needs a connection. */
+  function startLocalWatch() {
+    anchorDraft.dropAnchor();
+    router.navigate('/');
+  }
+
   return (
     <Column>
+      {role === 'secondary' && !hasLocalWatch && (
+        <ActionButton label="Set my own anchor watch" onPress={startLocalWatch} />
+      )}
       <ActionButton label="Join another boat" onPress={() => router.navigate('/join')} />
       {role === 'secondary' && (
         <RequestButton

@@ -12,7 +12,7 @@ import { BoatNameForm } from './BoatNameForm';
 import { MakePrimaryButton } from './MakePrimaryButton';
 
 const ROLE_DESCRIPTIONS = {
-  primary: 'This phone is the primary. The crew follow its watch.',
+  primary: 'This phone is the primary.',
   secondary: 'This phone is in the crew.',
   solo: 'Your boat. This phone is not in its crew.',
 };

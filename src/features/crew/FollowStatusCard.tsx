@@ -8,17 +8,22 @@ import { Icon } from '@ui/components/Icon';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@ui/metrics';
 import { getToneColors, usePalette } from '@ui/theme';
 
-import { useFollowStatus } from './followHooks';
+import { useBoatDistanceText, useFollowStatus } from './followHooks';
+import { MakePrimaryButton } from './MakePrimaryButton';
 
 const MAX_FONT_SCALE = 1.3;
 
 /** Replaces the chart's controls on a crew phone, and says whether that phone will ring. */
 export function FollowStatusCard({ boatName }: { boatName: string }) {
-  const { crew } = useServices();
+  const { boat, crew } = useServices();
   const palette = usePalette();
   const { kind, icon, tone, title, body } = useFollowStatus(boatName);
+  const distanceText = useBoatDistanceText();
+  const isOwner = useServiceState(boat.store, (state) => state.isOwner);
   const statusAge = useServiceState(crew.store, (state) => formatDuration(state.statusAgeMs ?? 0));
   const isLinkLost = kind === 'link_lost';
+  // For `not_permitted`, the chart's readiness notice already names the setting.
+  const detail = kind === 'ready' || kind === 'not_permitted' ? distanceText : body;
   const { foreground: color, background: backgroundColor } = isLinkLost
     ? { foreground: palette.background, background: palette.caution }
     : getToneColors(palette, tone);
@@ -29,30 +34,32 @@ export function FollowStatusCard({ boatName }: { boatName: string }) {
         testID="follow-status"
         style={[styles.card, { backgroundColor, borderColor: palette.divider }]}
       >
-        <View style={styles.heading}>
-          <Icon name={icon} color={color} />
+        <Icon name={icon} color={color} />
+        <View style={styles.text}>
           <Text
             aria-live="polite"
             variant={isLinkLost ? 'titleLarge' : 'titleMedium'}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
-            style={[styles.title, { color }]}
+            style={{ color }}
           >
             {isLinkLost ? `${title} for ${statusAge}` : title}
           </Text>
-          {kind === 'off_watch' && (
-            <ActionButton
-              label="Go on watch"
-              style={styles.button}
-              onPress={() => crew.goOnWatch()}
-            />
+          {detail && (
+            <Text variant="bodyMedium" maxFontSizeMultiplier={MAX_FONT_SCALE} style={{ color }}>
+              {detail}
+            </Text>
           )}
         </View>
-        {(isLinkLost || kind === 'no_watch') && (
-          <Text variant="bodyMedium" maxFontSizeMultiplier={MAX_FONT_SCALE} style={{ color }}>
-            {body}
-          </Text>
-        )}
       </View>
+      {kind === 'off_watch' && (
+        <ActionButton
+          variant="main"
+          size="regular"
+          label="Go on watch"
+          onPress={() => crew.goOnWatch()}
+        />
+      )}
+      {kind === 'no_watch' && isOwner && <MakePrimaryButton />}
     </View>
   );
 }
@@ -60,13 +67,20 @@ export function FollowStatusCard({ boatName }: { boatName: string }) {
 const styles = StyleSheet.create({
   column: {
     alignSelf: 'center',
+    gap: SPACING.sm,
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
     paddingHorizontal: SPACING.md,
     paddingBottom: SPACING.md,
   },
-  card: { gap: SPACING.xs, borderRadius: RADIUS.card, borderWidth: 1, padding: SPACING.md },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  title: { flex: 1 },
-  button: { maxWidth: '55%' },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+  text: { flex: 1 },
 });

@@ -5,16 +5,21 @@ import { Icon } from '@ui/components/Icon';
 import { RADIUS, SPACING } from '@ui/metrics';
 import { usePalette } from '@ui/theme';
 
-import { useDistanceToBoat, useFollowStatus } from './followHooks';
+import { useBoatDistanceText, useFollowStatus } from './followHooks';
 import { getFollowHeadline } from './followStatus';
 
 const MAX_FONT_SCALE = 1.5;
 
+interface WatchingBannerProps {
+  boatName: string;
+  showDistance?: boolean;
+}
+
 /** Marks a screen as showing another phone's watch. */
-export function WatchingBanner({ boatName }: { boatName: string }) {
+export function WatchingBanner({ boatName, showDistance = false }: WatchingBannerProps) {
   const palette = usePalette();
   const status = useFollowStatus(boatName);
-  const distance = useDistanceToBoat();
+  const distanceText = useBoatDistanceText();
   const isLinkLost = status.kind === 'link_lost';
   const color = isLinkLost ? palette.background : palette.text;
   const backgroundColor = isLinkLost ? palette.caution : palette.surfaceRaised;
@@ -25,19 +30,21 @@ export function WatchingBanner({ boatName }: { boatName: string }) {
       style={[styles.banner, { backgroundColor, borderColor: palette.divider }]}
     >
       <Icon name={isLinkLost ? status.icon : 'sail-boat'} size={18} color={color} />
-      <Text
-        variant="titleSmall"
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={[styles.headline, { color }]}
-      >
-        {getFollowHeadline(status, boatName)}
-      </Text>
-      {distance && !isLinkLost && (
-        <Text variant="bodyMedium" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {distance} from you
+      <View style={styles.text}>
+        <Text
+          variant="titleSmall"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={{ color }}
+        >
+          {getFollowHeadline(status, boatName)}
         </Text>
-      )}
+        {showDistance && distanceText && !isLinkLost && (
+          <Text variant="bodyMedium" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {distanceText}
+          </Text>
+        )}
+      </View>
     </View>
   );
 }
@@ -52,5 +59,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: 6,
   },
-  headline: { flex: 1 },
+  text: { flex: 1 },
 });

@@ -19,11 +19,12 @@ export function useFollowStatus(boatName: string): FollowStatus {
   return getFollowStatus(summary, boatName, isOffline);
 }
 
-/** From this phone to the boat's last position, in the user's units. Null if either is unknown. */
-export function useDistanceToBoat(): string | null {
+/** Null unless the positions of both this phone and the boat are known. */
+export function useBoatDistanceText(): string | null {
   const { crew, position } = useServices();
   const { units } = useSettings();
   const boatFix = useServiceState(crew.store, ({ snapshot }) => snapshot?.fix);
   const phoneFix = useServiceState(position.store, ({ fix }) => fix);
-  return boatFix && phoneFix ? formatDistance(getDistanceM(phoneFix, boatFix), units) : null;
+  if (!boatFix || !phoneFix) return null;
+  return `You are ${formatDistance(getDistanceM(phoneFix, boatFix), units)} from the boat`;
 }

@@ -71,7 +71,9 @@ export function getFollowStatus(
     return { ...text, kind: 'link_lost', icon: 'link-variant-off', tone: 'caution' };
   }
   if (isOffWatch) return OFF_WATCH;
-  return blockingCheck ? NOT_PERMITTED : READY;
+  if (blockingCheck) return NOT_PERMITTED;
+  // The safe colour would read as "holding" beside an alarm or a stale position.
+  return snapshot.status === 'armed' ? READY : { ...READY, tone: 'neutral' };
 }
 
 /** Says "Watching" only while the boat's status is arriving. */

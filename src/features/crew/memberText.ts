@@ -25,7 +25,11 @@ export const WAKE_STATUSES: Record<WakeState, MemberStatus> = {
   },
 };
 
-export const PRIMARY_STATUS: MemberStatus = { label: 'Primary', icon: 'anchor', tone: 'neutral' };
+export const PRIMARY_STATUS: MemberStatus = {
+  label: 'Primary: the crew follow its watch',
+  icon: 'anchor',
+  tone: 'neutral',
+};
 
 export const ROLL_CALL_STATUSES: Record<RollCallOutcome, MemberStatus> = {
   answered: { label: 'Answered', icon: 'check-circle', tone: 'safe' },
