@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
 import { createEmail } from '../backend/support/scenarios';
+import { completeSignInForm } from './support/accountActions';
 import { expect, test } from './support/serverFixtures';
 import { armWatch } from './support/watchActions';
 
@@ -32,11 +33,7 @@ async function isPremiumOnServer(server, email) {
 async function startCheckout(phone, server, buttonName = 'Subscribe') {
   const email = createEmail();
   await phone.getButton(buttonName).click();
-  await phone.getTextbox('E-mail address').fill(email);
-  await phone.getButton('Send code').click();
-  await phone.getTextbox('Sign-in code').waitFor();
-  await phone.getTextbox('Sign-in code').fill(server.readCode(email));
-  await phone.getButton('Sign in').click();
+  await completeSignInForm(phone, server, email);
   return email;
 }
 
