@@ -17,6 +17,16 @@ export const ALERT_KINDS = [...ALARM_KINDS, 'link_lost', 'test'] as const;
 
 export const SNOOZE_DURATION_MS = 60_000;
 
+/** Delay before an acknowledged alarm whose cause remains sounds again. Other kinds never do. */
+export const REPEAT_DELAY_MS: Partial<Record<AlertKind, number>> = {
+  drag: 2 * 60_000,
+  stale: 10 * 60_000,
+  gps_lost: 10 * 60_000,
+};
+
+/** An acknowledged drag alarm sounds again once the boat is this much further out. */
+export const DRAG_REPEAT_DISTANCE_M = 15;
+
 export const alarmKindSchema = z.enum(ALARM_KINDS);
 
 /**

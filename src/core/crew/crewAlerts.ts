@@ -49,7 +49,7 @@ const ALERT_SWITCHES: Partial<Record<AlertKind, AlertSwitch>> = {
 
 export type CrewSettings = Pick<Settings, 'units' | AlertSwitch>;
 
-export function getAlertRing({ id, ringCount }: Alert): Ring {
+export function getAlertRing({ id, ringCount }: Pick<Alert, 'id' | 'ringCount'>): Ring {
   return { alarmId: id, ringCount };
 }
 

@@ -38,15 +38,18 @@ function getSoundingRingCount(crew: CrewDriver) {
   return crew.getSoundingAlerts().find(({ kind }) => kind === 'drag')?.ringCount;
 }
 
-test('an acknowledged ring never sounds again, however views repeat or reorder', () => {
+test('an acknowledged ring stays quiet for 2 minutes, however views repeat or reorder', () => {
   const property = fc.property(stepsArbitrary, (steps) => {
     const crew = new CrewDriver();
-    const acknowledgedRingCounts: number[] = [];
+    const ackTimesByRingCount = new Map<number, number>();
     for (const step of steps) {
       const ringCount = getSoundingRingCount(crew);
-      if (step.type === 'acknowledge' && ringCount) acknowledgedRingCounts.push(ringCount);
+      if (step.type === 'acknowledge' && ringCount) {
+        ackTimesByRingCount.set(ringCount, crew.state.clock.nowMs);
+      }
       applyStep(crew, step);
-      expect(acknowledgedRingCounts).not.toContain(getSoundingRingCount(crew));
+      const ackAt = ackTimesByRingCount.get(getSoundingRingCount(crew)) ?? -Infinity;
+      expect(crew.state.clock.nowMs - ackAt).toBeGreaterThanOrEqual(120_000);
     }
   });
 

@@ -10,12 +10,22 @@ import { liveViewSchema, ringSchema } from '../wire/live';
 import { crewNoticeSchema } from './crewNotice';
 import type { Membership } from './identity';
 
+/** The conditions on which an acknowledged ring sounds again. */
+const ringRepeatSchema = z.object({
+  /** Null once the cause has ended. Its return then sounds without delay. */
+  dueAt: z.number().nullable(),
+  /** Distance past the boundary at the acknowledgement. */
+  excessM: z.number(),
+});
+
 /** This phone's own Silence or Acknowledge of one ring. */
 const ringResponseSchema = ringSchema.extend({
   /** Not always a UUID: the link-lost alert has a fixed id. */
   alarmId: z.string(),
   /** End of the snooze, or null for an acknowledgement. */
   resumeAt: z.number().nullable(),
+  /** Null for a snooze, and for an alert of a kind that does not repeat. */
+  repeat: ringRepeatSchema.nullable(),
 });
 
 /** All times are `clock.nowMs` values of this phone. */
@@ -41,6 +51,7 @@ export const crewStateSchema = z.object({
   notice: crewNoticeSchema.nullable(),
 });
 
+export type RingRepeat = z.infer<typeof ringRepeatSchema>;
 export type RingResponse = z.infer<typeof ringResponseSchema>;
 export type CrewState = z.infer<typeof crewStateSchema>;
 

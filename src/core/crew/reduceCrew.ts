@@ -1,4 +1,3 @@
-import { SNOOZE_DURATION_MS } from '../alarms/alarm';
 import { getActionTargetIds } from '../alarms/alarmAlerts';
 import { advanceClock, resumeClock, type ClockReading, type WatchClock } from '../watch/watchClock';
 import type { AlarmAction } from '../watch/watchEvent';
@@ -14,6 +13,7 @@ import {
 } from './crewSelectors';
 import { createCrewState, type CrewState, type RingResponse } from './crewState';
 import type { Membership } from './identity';
+import { createResponse, updateResponses } from './ringResponses';
 
 const GRACE_PERIOD_MS = 10_000;
 
@@ -58,7 +58,8 @@ function applyView(state: CrewState, event: ViewEvent): CrewState {
   if (view.boatId !== state.boatId || isOutdated(state, event)) return state;
   const notice = getNoticeAfterView(state, view);
   const viewReceivedAt = state.clock.nowMs;
-  return { ...state, view, viewReceivedAt, notice, isLapsed: false, graceUntil: 0 };
+  const next = { ...state, view, viewReceivedAt, notice, isLapsed: false, graceUntil: 0 };
+  return { ...next, responses: updateResponses(state, next) };
 }
 
 function applyLapse(state: CrewState, { membership }: CrewContext): CrewState {
@@ -75,12 +76,11 @@ function applyAction(state: CrewState, action: AlarmAction, settings: CrewSettin
   const targetIds = getActionTargetIds(alerts);
   if (targetIds.length === 0) return state;
 
-  const resumeAt = action.type === 'silence' ? state.clock.nowMs + SNOOZE_DURATION_MS : null;
   const responses: RingResponse[] = [
     ...state.responses.filter(({ alarmId }) => !targetIds.includes(alarmId)),
     ...alerts
       .filter(({ id }) => targetIds.includes(id))
-      .map((alert) => ({ ...getAlertRing(alert), resumeAt })),
+      .map((alert) => createResponse(state, alert, action.type)),
   ];
   return { ...state, responses };
 }

@@ -30,14 +30,14 @@ export class CrewReporter {
   /** Call it on each input event. */
   sendDueReports(previous: CrewState, state: CrewState): void {
     if (!state.boatId) return;
-    if (state.responses !== previous.responses) this.acknowledgementRequest.reset();
-    this.reportAcknowledgements(state);
+    this.reportAcknowledgements(previous, state);
     this.reportPresence(state);
   }
 
-  private reportAcknowledgements(state: CrewState): void {
+  private reportAcknowledgements(previous: CrewState, state: CrewState): void {
     const rings = getUnreportedRings(state);
     if (rings.length === 0) return;
+    if (rings.length > getUnreportedRings(previous).length) this.acknowledgementRequest.reset();
     this.acknowledgementRequest.runIfDue(RETRY_INTERVAL_MS, () =>
       this.services.api.callAsMember(
         (backend, call) => Promise.all(rings.map((ring) => backend.acknowledgeRing(call, ring))),
