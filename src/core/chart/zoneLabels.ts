@@ -3,6 +3,7 @@ import { getSectorWidthDeg, SECTOR_EXEMPT_RADIUS_M } from '../anchor/boundaries'
 import { getAreaCenter } from '../anchor/keepOutShape';
 import { getSwingCircle } from '../anchor/swingCircle';
 import { getDestination } from '../geo/geodesy';
+import { getPenetrationM } from '../geo/polygon';
 import { projectPosition, type Point, type Viewport } from './camera';
 import type { ChartPalette } from './chartPalette';
 import { getScopeRings } from './scopeRings';
@@ -38,6 +39,7 @@ function getSectorLabels(setup: AnchorSetup, viewport: Viewport): ZoneLabel[] {
   if (unsafeWidthDeg < MIN_LABELLED_WIDTH_DEG) return [];
   const bearingDeg = setup.sector.toDeg + unsafeWidthDeg / 2;
   const position = getDestination(setup.anchor, bearingDeg, (SECTOR_EXEMPT_RADIUS_M + limitM) / 2);
+  if (setup.keepOut.some((area) => getPenetrationM(area, position) > 0)) return [];
   return [{ id: 'sector-label', text: FORBIDDEN_TEXT, point: projectPosition(viewport, position) }];
 }
 

@@ -7,6 +7,7 @@ import type { ChartScene } from './scene';
 import { getScopeRings } from './scopeRings';
 import {
   createCircle,
+  createLabel,
   createPath,
   formatPoint,
   formatPolyline,
@@ -14,6 +15,9 @@ import {
   type Shape,
 } from './shapes';
 import { createZoneLabels } from './zoneLabels';
+
+/** Clear of the scope labels in the north and the range labels in the south. */
+const MARGIN_LABEL_BEARING_DEG = 145;
 
 function getForbiddenStyle({ alarm }: ChartPalette) {
   return { fill: alarm, fillOpacity: 0.2, stroke: alarm, strokeWidth: 1.5 };
@@ -52,13 +56,15 @@ function createCircleShapes(
     }),
   ];
   if (!scene.marginM) return shapes;
-  const marginRing = createCircle(center, limit + scene.marginM / viewport.metresPerPoint, {
+  const marginRadius = limit + scene.marginM / viewport.metresPerPoint;
+  const marginRing = createCircle(center, marginRadius, {
     id: 'margin-ring',
     stroke: limitColor,
     strokeWidth: 2,
     strokeDasharray: '0.1 5',
   });
-  return [...shapes, marginRing];
+  const labelPoint = getPolarPoint(center, MARGIN_LABEL_BEARING_DEG, marginRadius);
+  return [...shapes, marginRing, ...createLabel('margin-label', 'Steady GPS', labelPoint, palette)];
 }
 
 function createScopeShapes(setup: AnchorSetup, viewport: Viewport, palette: ChartPalette): Shape[] {
@@ -97,6 +103,7 @@ function formatRingSegment(
 /** Shades the part of the circle in which the sector raises the alarm. */
 function createSectorShapes(
   setup: AnchorSetup,
+  marginM: number,
   viewport: Viewport,
   palette: ChartPalette,
 ): Shape[] {
@@ -107,7 +114,7 @@ function createSectorShapes(
   const outline = formatRingSegment(
     projectPosition(viewport, setup.anchor),
     SECTOR_EXEMPT_RADIUS_M / viewport.metresPerPoint,
-    limitM / viewport.metresPerPoint,
+    (limitM + marginM) / viewport.metresPerPoint,
     setup.sector.toDeg,
     unsafeWidthDeg,
   );
@@ -138,7 +145,7 @@ export function createZoneShapes(
   if (!setup) return [];
   return [
     ...createCircleShapes(scene, setup, viewport, palette),
-    ...createSectorShapes(setup, viewport, palette),
+    ...createSectorShapes(setup, scene.marginM ?? 0, viewport, palette),
     ...createKeepOutShapes(setup, viewport, palette),
     ...createScopeShapes(setup, viewport, palette),
     ...createZoneLabels(setup, viewport, palette),

@@ -94,3 +94,11 @@ test('an open alarm shows no motion word, even with the boat back inside', async
   expect(screen.getByText('Alarm')).toBeVisible();
   expect(screen.getByText('Limit 25 m')).toBeVisible();
 });
+
+test('an unconfirmed fix past the limit shows no motion word', async () => {
+  const app = await startArmedApp();
+  await app.sendFix(28);
+  await renderHeader(app);
+  expect(screen.getByText('Armed')).toBeVisible();
+  expect(screen.getByText('Limit 25 m')).toBeVisible();
+});

@@ -55,11 +55,15 @@ function describeLimit(watch: WatchSnapshot, fix: WatchFix, units: UnitSystem): 
   const { setup, status, motion } = watch;
   const limitM = getEffectiveLimitM(watch);
   const limit = formatRadius(limitM, units);
-  if (status !== 'alarm')
-    return motion ? `${MOTION_WORDS[motion]} · Limit ${limit}` : `Limit ${limit}`;
-  const breach = findBreach(setup, fix);
-  const zoneDetail = breach && ZONE_BREACH_DETAILS[breach.boundary];
-  return zoneDetail ?? (fix.distanceM > limitM ? `Past ${limit} limit` : `Limit ${limit}`);
+  const isPastLimit = fix.distanceM > limitM;
+  if (status === 'alarm') {
+    const breach = findBreach(setup, fix);
+    const zoneDetail = breach && ZONE_BREACH_DETAILS[breach.boundary];
+    return zoneDetail ?? (isPastLimit ? `Past ${limit} limit` : `Limit ${limit}`);
+  }
+  // A fix can be past the limit before the breach is confirmed, and must not read as holding.
+  if (!motion || (isPastLimit && motion !== 'moving')) return `Limit ${limit}`;
+  return `${MOTION_WORDS[motion]} · Limit ${limit}`;
 }
 
 function describeLastFix({ fix }: WatchSnapshot, units: UnitSystem): string {
