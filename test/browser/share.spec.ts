@@ -18,13 +18,8 @@ import {
 import { armWatch, setManualRadius, stopWatch } from './support/watchActions';
 
 const POSITION_MESSAGE = `Tern is anchored at ${formatPosition(SIMULATION_ORIGIN)}.`;
-const MAX_RETRY_DELAY_S = 30;
-const ACCOUNT_REFRESH_INTERVAL_S = 60;
-
-async function reconnect(phone: PhoneDriver) {
-  await phone.setConditions({ isOnline: true });
-  await phone.advanceTime(MAX_RETRY_DELAY_S);
-}
+/** Longer than the sync queue's longest retry delay. */
+const RETRY_WAIT = { timeout: 45_000 };
 
 async function leaveAndStopWatch(phone: PhoneDriver) {
   await phone.getButton('Back').click();
@@ -70,9 +65,9 @@ test.describe('before the first share', () => {
     await phone.advanceTime(5);
     await expect(getLinkRow(phone, 'Link queued')).toBeVisible();
 
-    await reconnect(phone);
+    await phone.setConditions({ isOnline: true });
 
-    await expect(getLinkRow(phone, 'Link to this watch')).toBeVisible();
+    await expect(getLinkRow(phone, 'Link to this watch')).toBeVisible(RETRY_WAIT);
   });
 });
 
@@ -123,12 +118,10 @@ test.describe('with a shared link', () => {
   test('a link can be revoked with no watch and no premium', async ({ phone, page, server }) => {
     await leaveAndStopWatch(phone);
     await server.setPremiumUntil(email, PAST_DATE);
-    await phone.advanceTime(ACCOUNT_REFRESH_INTERVAL_S);
-    await page.waitForFunction(
-      () => !window.ridingLight.services.premium.store.getState().isPremium,
-    );
-
+    await page.reload();
     await phone.getButton('Share').click();
+    await expect(page.getByText('Sharing needs Premium')).toBeVisible();
+
     await revokeLink(phone);
 
     await expect(page.getByText('No active links')).toBeVisible();
@@ -141,9 +134,9 @@ test.describe('with a shared link', () => {
     await expect(getLinkRow(phone, 'Revoke pending')).toBeVisible();
     await expectLinkStatus(url, 200);
 
-    await reconnect(phone);
+    await phone.setConditions({ isOnline: true });
 
-    await expect(getLinkRow(phone, 'Revoke pending')).toBeHidden();
+    await expect(getLinkRow(phone, 'Revoke pending')).toBeHidden(RETRY_WAIT);
     await expectLinkStatus(url, 404);
   });
 
@@ -169,9 +162,9 @@ test.describe('with a shared link', () => {
     await deleteOpenSession(phone);
     await expect(phone.page.getByText('Deletion pending')).toBeVisible();
 
-    await reconnect(phone);
+    await phone.setConditions({ isOnline: true });
 
-    await expect(phone.page.getByText('Deletion pending')).toBeHidden();
+    await expect(phone.page.getByText('Deletion pending')).toBeHidden(RETRY_WAIT);
     await expectLinkStatus(url, 404);
   });
 });

@@ -6,7 +6,7 @@ import type { ShareEntry } from '@core/share/shareList';
 import { formatClockTime } from '@core/units/time';
 import type { ShareLink } from '@core/wire/share';
 import { useDisplayedWatch } from '@features/watch/useDisplayedWatch';
-import { useServices } from '@state/servicesContext';
+import { useServices, useServiceState } from '@state/servicesContext';
 import { ActionButton } from '@ui/components/ActionButton';
 import { ConfirmDialog } from '@ui/components/ConfirmDialog';
 import { Row, type RowProps } from '@ui/components/Row';
@@ -26,16 +26,19 @@ function describeCreation({ createdAt }: ShareLink): string {
   return `Made ${formatSessionDate(epochMs)}, ${formatClockTime(epochMs)}`;
 }
 
+function useLinkTitle({ sessionId }: ShareLink): string {
+  const isPrimary = useServiceState(useServices().boat.store, ({ role }) => role === 'primary');
+  if (useDisplayedWatch()?.sessionId === sessionId) return 'Link to this watch';
+  // Only the primary can be sure that no other watch is running.
+  return isPrimary ? 'Link to an earlier watch' : 'Link to another watch';
+}
+
 function ActiveLinkRow({ link }: { link: ShareLink }) {
   const { share } = useServices();
-  const isCurrentWatch = useDisplayedWatch()?.sessionId === link.sessionId;
+  const title = useLinkTitle(link);
   const [isConfirming, setIsConfirming] = useState(false);
   return (
-    <EntryLayout
-      icon="link-variant"
-      title={isCurrentWatch ? 'Link to this watch' : 'Link to another watch'}
-      description={describeCreation(link)}
-    >
+    <EntryLayout icon="link-variant" title={title} description={describeCreation(link)}>
       <ActionButton
         label="Share again"
         style={styles.action}

@@ -7,13 +7,12 @@ import { nameSchema } from '@core/wire/fields';
 import { usePremiumGate } from '@features/paywall/usePremiumGate';
 import { useServices, useServiceState } from '@state/servicesContext';
 import { ActionButton } from '@ui/components/ActionButton';
-import { Notice } from '@ui/components/Notice';
 import { Screen } from '@ui/components/Screen';
 import { TextField } from '@ui/components/TextField';
 
 import { LinkList } from './LinkList';
 import { MessagePreview } from './MessagePreview';
-import { LinkProblemNotice, ShareErrorNotice, useCanLinkFollowWatch } from './ShareNotices';
+import { ShareNotice, useCanLinkFollowWatch } from './ShareNotice';
 
 function IdleShareScreen() {
   return (
@@ -27,12 +26,7 @@ function IdleShareScreen() {
         />
       }
     >
-      <Notice
-        tone="neutral"
-        icon="anchor"
-        message="This phone has no watch to share. Drop anchor and arm first."
-      />
-      <ShareErrorNotice />
+      <ShareNotice />
       <LinkList />
     </Screen>
   );
@@ -50,7 +44,7 @@ function useBoatName() {
 
 function WatchShareScreen({ setup }: { setup: AnchorSetup }) {
   const { share } = useServices();
-  const { isPremium, requestPremium } = usePremiumGate();
+  const { requestPremium } = usePremiumGate();
   const isAwaitingLink = useServiceState(share.store, ({ awaitedLink }) => awaitedLink !== null);
   const canLinkFollowWatch = useCanLinkFollowWatch();
   const { boatName, isNameRequired } = useBoatName();
@@ -78,11 +72,7 @@ function WatchShareScreen({ setup }: { setup: AnchorSetup }) {
         />
       }
     >
-      {!isPremium && (
-        <Notice tone="neutral" message="Sharing needs Premium. You can still revoke your links." />
-      )}
-      <ShareErrorNotice />
-      <LinkProblemNotice />
+      <ShareNotice />
       {isNameRequired && (
         <TextField
           label="Boat name"
