@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
+import { PendingDeletionNotice } from '@features/share/PendingDeletionNotice';
 import { useServices, useServiceState } from '@state/servicesContext';
 import { ActionButton } from '@ui/components/ActionButton';
 import { EmptyState } from '@ui/components/EmptyState';
@@ -43,13 +44,25 @@ function EmptyHistory() {
 }
 
 export function HistoryScreen() {
-  const { sessionList, storageHealth } = useServices();
+  const { sessionList, storageHealth, sync } = useServices();
   const entries = useServiceState(sessionList.store, (state) => state.entries);
   const hasFailedWrites = useServiceState(storageHealth, (health) => health.hasFailedWrites);
+  const hasPendingDeletion = useServiceState(
+    sync.store,
+    (state) => state.pendingDeletionIds.length > 0,
+  );
   useEffect(() => {
     void sessionList.loadFirstPage();
   }, [sessionList]);
 
+  const notices = (
+    <View style={styles.notices}>
+      {hasFailedWrites && (
+        <Notice message="The latest records aren’t saved yet. Delete an old session or free up space on this phone." />
+      )}
+      <PendingDeletionNotice />
+    </View>
+  );
   return (
     <Screen isTab title="History" isScrollable={false}>
       <FlatList
@@ -58,11 +71,7 @@ export function HistoryScreen() {
         renderItem={({ item }) => <SessionCard entry={item} />}
         onEndReached={() => void sessionList.loadNextPage()}
         onEndReachedThreshold={0.5}
-        ListHeaderComponent={
-          hasFailedWrites ? (
-            <Notice message="The latest records aren’t saved yet. Delete an old session or free up space on this phone." />
-          ) : null
-        }
+        ListHeaderComponent={hasFailedWrites || hasPendingDeletion ? notices : null}
         ListEmptyComponent={EmptyHistory}
         contentContainerStyle={styles.list}
       />
@@ -72,4 +81,5 @@ export function HistoryScreen() {
 
 const styles = StyleSheet.create({
   list: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
+  notices: { gap: SPACING.md },
 });

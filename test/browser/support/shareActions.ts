@@ -1,16 +1,13 @@
-import { createEmail, FUTURE_DATE } from '../../backend/support/scenarios';
 import type { TestServer } from '../../backend/support/testServer';
+import { createPremiumAccount, signIn } from './accountActions';
 import { expect, type PhoneDriver } from './phoneDriver';
 import { armWatch } from './watchActions';
 
 /** Arms as a premium user without a boat, and opens Share. Resolves to the account's address. */
 export async function openShareScreen(phone: PhoneDriver, server: TestServer) {
-  const email = createEmail();
   await phone.openApp();
-  await phone.page.evaluate((e) => window.ridingLight.services.account.requestCode(e), email);
-  await phone.page.evaluate(([e, c]) => window.ridingLight.services.account.signIn(e, c), [email, server.readCode(email)]);
-  await server.setPremiumUntil(email, FUTURE_DATE);
-  await phone.page.evaluate(() => window.ridingLight.services.account.refreshAccount());
+  const email = await signIn(phone, server, await createPremiumAccount(server));
+  await phone.openTab('Watch');
   await armWatch(phone);
   await phone.getButton('Share').click();
   return email;
