@@ -41,7 +41,7 @@ function explainAlarm({ alarms }: WatchSnapshot, isPositionCurrent: boolean): st
   const dragAlarm = alarms.find(({ kind }) => kind === 'drag');
   if (!dragAlarm) return 'The boat has left its safe area.';
   return dragAlarm.isCauseActive
-    ? `${getAlarmTitle(dragAlarm)}. The alarm went off.`
+    ? `${getAlarmTitle(dragAlarm)}.`
     : 'The boat left its safe area and is back inside.';
 }
 
