@@ -4,6 +4,7 @@ import { createAlarmAlerts } from '@core/alarms/alarmAlerts';
 import type { AnchorSetup } from '@core/anchor/anchorSetup';
 import { Emitter } from '@core/runtime/emitter';
 import { Throttle } from '@core/runtime/throttle';
+import { expireUndatedState } from '@core/session/expireUndatedState';
 import { watchSettingsSchema, type WatchSettings } from '@core/settings/settings';
 import { reduceWatch } from '@core/watch/reduceWatch';
 import type { WatchEvent } from '@core/watch/watchEvent';
@@ -18,7 +19,6 @@ import type { OutputService } from '../alarms/outputService';
 import type { DeviceInputs } from '../device/deviceInputs';
 import type { PositionService } from '../device/positionService';
 import type { SettingsService } from '../settings/settingsService';
-import { expireUndatedState } from './expireUndatedState';
 
 interface Dependencies {
   ports: Ports;

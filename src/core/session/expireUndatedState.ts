@@ -1,6 +1,6 @@
-import { getStaleTimeoutMs } from '@core/settings/settings';
-import type { ClockReading } from '@core/watch/watchClock';
-import { WATCH_SAVE_INTERVAL_MS, type WatchState } from '@core/watch/watchState';
+import { getStaleTimeoutMs } from '../settings/settings';
+import type { ClockReading } from '../watch/watchClock';
+import { WATCH_SAVE_INTERVAL_MS, type WatchState } from '../watch/watchState';
 
 /**
  * A state saved before the clock was set back has an unknown age, so it counts as too old to trust.
