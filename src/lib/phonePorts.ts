@@ -5,6 +5,7 @@ import type { Ports } from '@ports/ports';
 import { compass } from './location/compass';
 import { registerForegroundHandler } from './notifications/foregroundHandler';
 import { createPlatformPorts } from './platformPorts';
+import { createClock } from './system/clock';
 import { createDevice } from './system/device';
 import { lifecycle } from './system/lifecycle';
 import { secretStore } from './system/secretStore';
@@ -14,12 +15,13 @@ import { createVibrator } from './system/vibrator';
 /** Also defines the location task and the notification handlers, so call it once, at startup. */
 export function createPhonePorts() {
   registerForegroundHandler();
-  const platformPorts = createPlatformPorts(lifecycle);
+  const clock = createClock();
   return {
-    ...platformPorts,
+    ...createPlatformPorts(clock, lifecycle),
+    clock,
     lifecycle,
     compass,
-    vibrator: createVibrator(platformPorts.clock),
+    vibrator: createVibrator(clock),
     device: createDevice(lifecycle),
     storage: AsyncStorage,
     secrets: secretStore,

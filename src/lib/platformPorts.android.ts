@@ -1,8 +1,7 @@
-import type { AppLifecycle } from '@ports/time';
+import type { AppLifecycle, Clock } from '@ports/time';
 
 import { createAndroidAlarmNotifier, createAndroidWatchdog } from './android/alarmNotifications';
 import { ensureReminderChannel } from './android/channels';
-import { createAndroidClock } from './android/clock';
 import { androidDeviceChecks } from './android/deviceChecks';
 import { AndroidLocationSource } from './android/locationSource';
 import { registerNotificationEvents } from './android/notificationEvents';
@@ -12,12 +11,10 @@ import { createAudioSiren } from './audio/audioSiren';
 import { createReminders } from './notifications/reminders';
 import type { PlatformPorts } from './platformPorts';
 
-export function createPlatformPorts(lifecycle: AppLifecycle): PlatformPorts {
-  const clock = createAndroidClock();
+export function createPlatformPorts(clock: Clock, lifecycle: AppLifecycle): PlatformPorts {
   const { subscribeToActions, subscribeToDeliveries } = registerNotificationEvents();
   const ticker = createAndroidTicker(clock, subscribeToDeliveries);
   return {
-    clock,
     ticker,
     location: new AndroidLocationSource({ clock, ticker, lifecycle }),
     siren: createAudioSiren({ setSystemVolume: setStreamVolumes }),

@@ -13,13 +13,9 @@ import { createIosTicker } from './ios/ticker';
 import { createReminders } from './notifications/reminders';
 import type { PlatformPorts } from './platformPorts';
 
-export function createPlatformPorts(lifecycle: AppLifecycle): PlatformPorts {
-  const clock: Clock = {
-    read: () => ({ wallMs: Date.now(), monotonicMs: Math.round(performance.now()) }),
-  };
+export function createPlatformPorts(clock: Clock, lifecycle: AppLifecycle): PlatformPorts {
   const criticalAlerts = trackCriticalAlertPermission(lifecycle);
   return {
-    clock,
     ticker: createIosTicker(),
     location: createIosLocationSource(),
     siren: createAudioSiren({ setSystemVolume: setVolume }),

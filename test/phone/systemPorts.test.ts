@@ -73,6 +73,18 @@ test('the position appears once location is permitted', async () => {
   expect(phone.services.position.store.getState().fix).toMatchObject({ accuracyM: 5 });
 });
 
+test('a position from before the phone slept does not place the anchor', async () => {
+  const phone = await startPhone();
+  await phone.advanceTime(3);
+  await phone.lockScreen();
+  await phone.advanceTime(300);
+
+  await phone.openApp();
+  phone.services.anchorDraft.dropAnchor();
+
+  expect(phone.services.anchorDraft.store.getState().draft.anchor).toBeNull();
+});
+
 test('a secret is readable on a locked phone', async () => {
   const phone = await startPhone();
   await phone.services.ports.secrets.setItem('token', 'value');

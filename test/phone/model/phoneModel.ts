@@ -24,7 +24,7 @@ import { createConditions, IS_ANDROID, PhoneState, type Conditions } from './pho
 import { installRuntimeGlobals } from './runtimeGlobals';
 
 const BACKGROUND_GRACE_S = 10;
-/** The share of a second that a sleeping Android CPU spends on the events that wake it. */
+/** The share of a second that a sleeping CPU spends on the events that wake it. */
 const SLEEPING_CPU_AWAKE_MS = 20;
 
 /** An Android phone or an iPhone that runs the release entry. A test uses one at a time. */
@@ -133,7 +133,7 @@ export class PhoneModel {
     const { isForeground } = this.state;
     const isRunning = this.isProcessRunning();
     const holdsWakeLock = isRunning && this.audio.isPlaying();
-    const isCpuAsleep = IS_ANDROID && !isForeground && !holdsWakeLock;
+    const isCpuAsleep = !isForeground && !(IS_ANDROID ? holdsWakeLock : isRunning);
     process.awakeMs += isCpuAsleep ? SLEEPING_CPU_AWAKE_MS : 1000;
     process.graceS -= 1;
     if (!isRunning) return;

@@ -4,10 +4,11 @@ import type { Clock } from '@ports/time';
 const MIN_SLEEP_MS = 100;
 
 /**
- * `performance.now` stops while an Android CPU sleeps, which would delay every deadline, so time
- * that only the wall clock saw counts as elapsed. Setting the clock forward has the same effect.
+ * `performance.now` stops while the CPU sleeps, on both platforms, which would delay every deadline
+ * and keep an old fix fresh. Time that only the wall clock saw therefore counts as elapsed. Setting
+ * the clock forward has the same effect.
  */
-export function createAndroidClock(): Clock {
+export function createClock(): Clock {
   let previousOffsetMs = Date.now() - performance.now();
   let totalSleepMs = 0;
 
