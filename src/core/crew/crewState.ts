@@ -6,7 +6,7 @@ import {
   type ClockReading,
   type WatchClock,
 } from '../watch/watchClock';
-import { liveViewSchema, ringSchema } from '../wire/live';
+import { LINK_LOST_AGE_MS, liveViewSchema, ringSchema } from '../wire/live';
 import { crewNoticeSchema } from './crewNotice';
 import type { Membership } from './identity';
 
@@ -80,5 +80,9 @@ export function resumeCrewState(
   isForeground: boolean,
 ): CrewState {
   const isOffWatch = state.isOffWatch && !isForeground;
-  return { ...state, clock: resumeClock(state.clock, reading), isListening: false, isOffWatch };
+  const clock = resumeClock(state.clock, reading);
+  // A view saved before the wall clock was set back has an unknown age, so it counts as outdated.
+  const isAgeUnknown = reading.wallMs < state.clock.wallMs;
+  const viewReceivedAt = state.viewReceivedAt - (isAgeUnknown ? LINK_LOST_AGE_MS : 0);
+  return { ...state, clock, viewReceivedAt, isListening: false, isOffWatch };
 }

@@ -105,14 +105,10 @@ test('changing the wall clock while on watch does not age the status', () => {
   expect(crew.getSummary().statusAgeMs).toBe(1000);
 });
 
-test('the status ages while an off-watch phone sleeps with its monotonic clock stopped', () => {
+test('a status saved before the clock was set back does not resume as armed', () => {
   const crew = startCrewWatch();
-  crew.context.isForeground = false;
-  crew.dispatch({ type: 'go_off_watch' });
 
-  crew.context.reading.wallMs += 3_600_000;
-  crew.context.isForeground = true;
-  crew.dispatch({ type: 'go_on_watch' });
+  crew.restartProcess(-3600);
 
-  expect(crew.getSummary().snapshot?.status).toBe('stale');
+  expect(crew.getSummary().snapshot.status).toBe('stale');
 });

@@ -1,5 +1,5 @@
 import { getActionTargetIds } from '../alarms/alarmAlerts';
-import { advanceClock, resumeClock, type ClockReading, type WatchClock } from '../watch/watchClock';
+import { advanceClock, type ClockReading } from '../watch/watchClock';
 import type { AlarmAction } from '../watch/watchEvent';
 import type { LiveView } from '../wire/live';
 import { getAlertRing, getCrewAlerts, listOpenAlerts, type CrewSettings } from './crewAlerts';
@@ -131,13 +131,6 @@ function pruneResponses(state: CrewState, settings: CrewSettings): CrewState {
   return responses.length === state.responses.length ? state : { ...state, responses };
 }
 
-/** A phone that is not listening can sleep, and its monotonic clock may stop meanwhile. */
-function advanceCrewClock({ clock, isListening }: CrewState, reading: ClockReading): WatchClock {
-  const byMonotonicTime = advanceClock(clock, reading);
-  const byWallTime = resumeClock(clock, reading);
-  return !isListening && byWallTime.nowMs > byMonotonicTime.nowMs ? byWallTime : byMonotonicTime;
-}
-
 function belongsToMembership(state: CrewState, membership: Membership | null): boolean {
   if (!membership) return state.boatId === null;
   return state.boatId === membership.boat.id && state.deviceId === membership.deviceId;
@@ -146,7 +139,7 @@ function belongsToMembership(state: CrewState, membership: Membership | null): b
 /** How a member's phone follows its boat: returns the state that follows `event`. */
 export function reduceCrew(state: CrewState, event: CrewEvent, context: CrewContext): CrewState {
   const { reading, membership, settings } = context;
-  const clock = advanceCrewClock(state, reading);
+  const clock = advanceClock(state.clock, reading);
   const current = belongsToMembership(state, membership)
     ? { ...state, clock }
     : createCrewState(clock, membership);
