@@ -26,6 +26,11 @@ export class PositionService {
     });
   }
 
+  /** Provider timestamp minus wall time, or 0 without a current fix. */
+  getClockOffsetMs(): number {
+    return this.store.getState().fix ? this.timeline.offsetMs : 0;
+  }
+
   private handleFix(fix: RawFix): void {
     if (!isValidFix(fix)) return;
     const { wallMs, monotonicMs } = this.ports.clock.read();

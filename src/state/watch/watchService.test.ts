@@ -1,4 +1,4 @@
-import { createSetup } from '../../../test/support/fixtures';
+import { ANCHOR, createSetup } from '../../../test/support/fixtures';
 import { startTestApp } from '../../../test/support/testApp';
 
 async function startArmedApp() {
@@ -19,6 +19,20 @@ test('a watch is starting, not armed, until a fix arrives', async () => {
   app.services.watch.arm(createSetup());
 
   expect(getSnapshot(app).status).toBe('starting');
+});
+
+test.each([-600, 600])('the first fix arms a phone whose clock is %d s off', async (offsetS) => {
+  const app = await startTestApp();
+  async function sendOffsetFix() {
+    await app.advanceTime(1);
+    app.phone.fixes.emit([{ ...ANCHOR, accuracyM: 5, t: app.time.wallMs - offsetS * 1000 }]);
+  }
+  for (let fixIndex = 0; fixIndex < 3; fixIndex++) await sendOffsetFix();
+
+  app.services.watch.arm(createSetup());
+  await sendOffsetFix();
+
+  expect(getSnapshot(app).status).toBe('armed');
 });
 
 test('arming again keeps the running watch', async () => {

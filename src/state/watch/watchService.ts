@@ -87,7 +87,10 @@ export class WatchService {
       settings: this.getWatchSettings(),
       previousFixTimestamp: position.store.getState().fix?.t,
     };
-    this.commitTransition({ previous: null, next: createWatchState(options, ports.clock.read()) });
+    const state = createWatchState(options, ports.clock.read());
+    // Measuring the offset again takes three fixes, which can exceed the stale timeout.
+    const timeline = { ...state.timeline, offsetMs: position.getClockOffsetMs() };
+    this.commitTransition({ previous: null, next: { ...state, timeline } });
     this.dispatch({ type: 'battery', reading: this.dependencies.inputs.store.getState().battery });
   }
 
