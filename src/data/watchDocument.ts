@@ -1,3 +1,5 @@
+import { watchSettingsSchema } from '@core/settings/settings';
+import { createStoredSettingsSchema } from '@core/settings/storedSettings';
 import { watchStateSchema, type WatchState } from '@core/watch/watchState';
 
 import type { DocumentDefinition } from './documentStore';
@@ -5,5 +7,5 @@ import type { DocumentDefinition } from './documentStore';
 /** The running watch. Absent while idle. */
 export const watchDocument: DocumentDefinition<WatchState> = {
   key: 'watch',
-  schema: watchStateSchema,
+  schema: watchStateSchema.extend({ settings: createStoredSettingsSchema(watchSettingsSchema) }),
 };

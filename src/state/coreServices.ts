@@ -28,6 +28,7 @@ export function createCoreServices(ports: Ports) {
 
   const writeRetry = new Throttle(WRITE_RETRY_INTERVAL_MS);
   inputs.subscribe(() => {
+    void settings.load();
     if (writeRetry.tryAcquire(ports.clock.read().monotonicMs)) void documents.retryWrites();
   });
 

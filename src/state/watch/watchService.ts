@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { createAlarmAlerts } from '@core/alarms/alarmAlerts';
 import type { AnchorSetup } from '@core/anchor/anchorSetup';
@@ -12,6 +13,7 @@ import { getWatchdogDelayMs } from '@core/watch/watchSelectors';
 import { createWatchSnapshot, type WatchSnapshot } from '@core/watch/watchSnapshot';
 import { createWatchState, WATCH_SAVE_INTERVAL_MS, type WatchState } from '@core/watch/watchState';
 import type { DocumentStore } from '@data/documentStore';
+import { settingsDocument } from '@data/settingsDocument';
 import { watchDocument } from '@data/watchDocument';
 import type { Ports } from '@ports/ports';
 
@@ -43,7 +45,12 @@ export interface WatchTransition {
 }
 
 function requiresImmediateSave({ previous, next }: WatchTransition): boolean {
-  return previous === null || previous.setup !== next.setup || previous.alarms !== next.alarms;
+  return (
+    previous === null ||
+    previous.setup !== next.setup ||
+    previous.alarms !== next.alarms ||
+    !shallow(previous.settings, next.settings)
+  );
 }
 
 /** Runs this phone's anchor watch outside React. */
@@ -66,9 +73,11 @@ export class WatchService {
 
   /** Resumes the stored watch, if there is one. */
   async load(): Promise<void> {
-    const { documents, ports } = this.dependencies;
+    const { documents, ports, settings } = this.dependencies;
     const storedState = await documents.read(watchDocument);
     if (!storedState || this.store.getState().state) return;
+    // Defaults would not match the location task, which cannot be changed from the background.
+    if (documents.isUnreadable(settingsDocument.key)) settings.update(storedState.settings);
     const reading = ports.clock.read();
     const state = expireUndatedState(
       { ...storedState, settings: this.getWatchSettings() },
