@@ -6,8 +6,9 @@ import { androidDeviceChecks } from './android/deviceChecks';
 import { AndroidLocationSource } from './android/locationSource';
 import { registerNotificationEvents } from './android/notificationEvents';
 import { createAndroidTicker } from './android/ticker';
-import { setStreamVolumes } from './android/volume';
+import { createVolumeStreams } from './android/volume';
 import { createAudioSiren } from './audio/audioSiren';
+import { createVolumeControl } from './audio/volumeStream';
 import { createReminders } from './notifications/reminders';
 import type { PlatformPorts } from './platformPorts';
 
@@ -17,7 +18,7 @@ export function createPlatformPorts(clock: Clock, lifecycle: AppLifecycle): Plat
   return {
     ticker,
     location: new AndroidLocationSource({ clock, ticker, lifecycle }),
-    siren: createAudioSiren({ setSystemVolume: setStreamVolumes }),
+    siren: createAudioSiren(createVolumeControl(createVolumeStreams())),
     alarmNotifier: createAndroidAlarmNotifier(clock, subscribeToActions),
     watchdog: createAndroidWatchdog(lifecycle),
     reminders: createReminders(ensureReminderChannel),

@@ -5,12 +5,21 @@ import { setBackgroundAudioMode } from './audioMode';
 import { LoopingPlayer } from './loopingPlayer';
 import { SOUND_ASSETS } from './soundAssets';
 
-interface AudioSirenOptions {
+export interface AudioSirenOptions {
   /** Sets the system volume, from 0 to 1. The player itself always runs at full volume. */
-  setSystemVolume(volume: number): Promise<void>;
+  setSystemVolume(volume: number): Promise<unknown>;
+  restoreSystemVolume?(): Promise<unknown>;
 }
 
-export function createAudioSiren({ setSystemVolume }: AudioSirenOptions): Siren {
+export interface AudioSiren extends Siren {
+  /** Returns the system volume to the user's own, unless a sound is playing. */
+  restoreVolume(): Promise<void>;
+}
+
+export function createAudioSiren({
+  setSystemVolume,
+  restoreSystemVolume,
+}: AudioSirenOptions): AudioSiren {
   let player: LoopingPlayer | null = null;
   let shouldPlay = false;
 
@@ -48,6 +57,10 @@ export function createAudioSiren({ setSystemVolume }: AudioSirenOptions): Siren 
     async stop() {
       shouldPlay = false;
       player?.release();
+    },
+
+    async restoreVolume() {
+      if (!shouldPlay) await restoreSystemVolume?.();
     },
   };
 }
