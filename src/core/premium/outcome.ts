@@ -4,7 +4,7 @@
  * - `unconfirmed`: the store has the purchase, and the server has not accepted it yet.
  * - `in_use`: the purchase serves another account.
  * - `not_found`: the store account has no running subscription.
- * - `offline`: the server did not answer, so no payment was started.
+ * - `offline`: the server did not answer or cannot verify this store, so no payment was started.
  *
  * The other four are the failures of the store.
  */

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { boatSchema } from './boat';
 import { idSchema, nameSchema, stripSeparators, timestampSchema } from './fields';
+import { purchaseRequestSchema } from './purchase';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_LIFETIME_MS = 10 * 60_000;
@@ -44,6 +45,8 @@ export const accountSchema = z.object({
   deviceId: idSchema,
   /** An account owns at most one boat. */
   boat: boatSchema.nullable(),
+  /** The stores whose purchases the server can verify. Absent when the response does not say. */
+  acceptedStores: z.array(purchaseRequestSchema.shape.store).optional(),
 });
 
 export const signInResultSchema = accountSchema.extend({ token: z.string() });

@@ -62,6 +62,15 @@ it('starts no payment while the server is unreachable', async () => {
   expect(billing.readPlan().active).toBe(false);
 });
 
+it('starts no payment that the server has no credentials to verify', async () => {
+  const { account } = app.services.identity.store.getState();
+  jest
+    .spyOn(app.server.backend, 'getAccount')
+    .mockResolvedValue({ ...account, acceptedStores: [] });
+  expect(await app.services.premium.purchase()).toBe('offline');
+  expect(billing.readPlan().active).toBe(false);
+});
+
 it('starts no payment for an account that subscribed on another phone', async () => {
   await app.server.setPremiumUntil(EMAIL, FUTURE_DATE);
   expect(await app.services.premium.purchase()).toBe('confirmed');

@@ -55,6 +55,8 @@ export class PremiumService {
       return 'offline';
     }
     if (this.store.getState().isPremium) return 'confirmed';
+    const acceptedStores = this.services.identity.store.getState().account?.acceptedStores;
+    if (acceptedStores && !acceptedStores.includes(this.billing.store)) return 'offline';
     return this.completeCheckout(this.billing.purchase(user.id));
   }
 
