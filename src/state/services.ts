@@ -33,7 +33,7 @@ export function startServices(ports: Ports) {
   const sessionList = new SessionListService(sessionRepository, history);
   const network = createNetworkServices(core, readiness);
   const crewServices = createCrewServices(network, history);
-  const { crew, syncQueue } = crewServices;
+  const { crew, syncQueue, signOuts } = crewServices;
   const liveTrack = new LiveTrackService(core, sessionRepository, crew);
   const premium = new PremiumService(network, ports.billing);
   const share = new ShareService(network, crewServices);
@@ -42,6 +42,7 @@ export function startServices(ports: Ports) {
     const settingsLoaded = core.settings.load();
     const crewLoaded = runGuarded('crew.load', () => crew.load());
     const queueLoaded = runGuarded('syncQueue.load', () => syncQueue.load());
+    void runGuarded('signOuts.load', () => signOuts.load());
     await settingsLoaded;
     await core.watch.load();
     const mayHaveLocalWatch =

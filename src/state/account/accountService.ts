@@ -1,9 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
+import { Emitter } from '@core/runtime/emitter';
 import {
   codeRequestSchema,
   signInRequestSchema,
   type Account,
+  type SignInResult,
   type User,
 } from '@core/wire/account';
 import type { Boat } from '@core/wire/boat';
@@ -13,10 +15,8 @@ import type { CoreServices } from '../coreServices';
 import { PeriodicRequest } from '../sync/periodicRequest';
 import type { ApiClient } from './apiClient';
 import type { IdentityService } from './identityService';
-import { ignoreRequestError, isRefusal } from './requestErrors';
 
 const REFRESH_INTERVAL_MS = 60_000;
-const REVOCATION_RETRY_INTERVAL_MS = 15_000;
 
 interface AccountState {
   /** The last known user. Null while signed out. */
@@ -28,10 +28,10 @@ interface AccountState {
 /** Signing in and out. Show a rejection of any method with `describeRequestError`. */
 export class AccountService {
   readonly store = createStore<AccountState>(() => ({ user: null, boat: null }));
-  /** Tokens of sign-outs that have not reached the server. */
-  private readonly unrevokedTokens = new Set<string>();
+  private readonly signOuts = new Emitter<SignInResult>();
+  /** Receives the account and the token that the user has signed out of. */
+  readonly subscribeToSignOuts = this.signOuts.subscribe;
   private readonly periodicRefresh: PeriodicRequest;
-  private readonly revocationRetry: PeriodicRequest;
 
   constructor(
     private readonly core: CoreServices,
@@ -39,7 +39,6 @@ export class AccountService {
     private readonly api: ApiClient,
   ) {
     this.periodicRefresh = new PeriodicRequest(core.ports.clock);
-    this.revocationRetry = new PeriodicRequest(core.ports.clock);
     identity.store.subscribe(({ account }, previous) => {
       if (account === previous.account) return;
       this.store.setState({ user: account?.user ?? null, boat: account?.boat ?? null });
@@ -65,9 +64,9 @@ export class AccountService {
   /** Takes effect at once and never rejects. The local watch and History stay. */
   async signOut(): Promise<void> {
     const token = this.identity.getToken('account');
-    if (token) this.unrevokedTokens.add(token);
+    const { account } = this.identity.store.getState();
+    if (account && token) this.signOuts.emit({ ...account, token });
     this.identity.setAccount(null);
-    await this.revokeTokens().catch(ignoreRequestError);
   }
 
   async deleteAccount(): Promise<void> {
@@ -90,24 +89,10 @@ export class AccountService {
   }
 
   private sendDueRequests(): void {
-    if (this.unrevokedTokens.size > 0) {
-      this.revocationRetry.runIfDue(REVOCATION_RETRY_INTERVAL_MS, () => this.revokeTokens());
-    }
     if (this.core.inputs.store.getState().isForeground && this.identity.getToken('account')) {
       this.periodicRefresh.runIfDue(REFRESH_INTERVAL_MS, () => this.refreshAccount());
     } else {
       this.periodicRefresh.reset();
-    }
-  }
-
-  private async revokeTokens(): Promise<void> {
-    for (const token of this.unrevokedTokens) {
-      try {
-        await this.api.callAnonymously((backend, call) => backend.signOut({ ...call, token }));
-      } catch (error) {
-        if (!isRefusal(error, 'unauthorized')) throw error;
-      }
-      this.unrevokedTokens.delete(token);
     }
   }
 }

@@ -2,6 +2,7 @@ import type { NetworkServices } from '../account/networkServices';
 import type { HistoryService } from '../history/historyService';
 import { LiveStatusWriter } from '../sync/liveStatusWriter';
 import { sendOperation } from '../sync/sendOperation';
+import { SignOutService } from '../sync/signOutService';
 import { SyncQueueService } from '../sync/syncQueueService';
 import { SyncService } from '../sync/syncService';
 import { BoatService } from './boatService';
@@ -21,6 +22,7 @@ export function createCrewServices(network: NetworkServices, history: HistorySer
     sendOperation(network, liveWriter, operation),
   );
   const sync = new SyncService(network, syncQueue, liveWriter, history);
+  const signOuts = new SignOutService(network, syncQueue);
 
   // Input events start once the stored watch has loaded. Until then it only seems to be absent.
   let isWatchLoaded = false;
@@ -34,5 +36,5 @@ export function createCrewServices(network: NetworkServices, history: HistorySer
     if (isWatchLoaded) endAbandonedSession(network, syncQueue, event.view);
   });
 
-  return { boat, liveFeed, crew, members, syncQueue, sync };
+  return { boat, liveFeed, crew, members, syncQueue, sync, signOuts };
 }

@@ -1,9 +1,21 @@
-import type { SyncOperation } from '@core/sync/syncOperation';
+import type { SyncOperation, Withdrawal } from '@core/sync/syncOperation';
 import type { ShareLink } from '@core/wire/share';
+import type { Backend, BoatCall } from '@ports/backend';
 
 import { SYNC_TIMEOUT_MS } from '../account/apiClient';
 import type { NetworkServices } from '../account/networkServices';
 import type { LiveStatusWriter } from './liveStatusWriter';
+
+export function sendWithdrawal(backend: Backend, call: BoatCall, withdrawal: Withdrawal) {
+  switch (withdrawal.type) {
+    case 'endSession':
+      return backend.endSession(call, withdrawal.sessionId, withdrawal.end);
+    case 'deleteSession':
+      return backend.deleteSession(call, withdrawal.sessionId);
+    case 'revokeShare':
+      return backend.revokeShare(call, withdrawal.shareId);
+  }
+}
 
 /** Makes one attempt at `operation`. Only `createShare` has a result. */
 export function sendOperation(
@@ -21,14 +33,10 @@ export function sendOperation(
       }
       case 'putSession':
         return backend.putSession(call, operation.sessionId, operation.session);
-      case 'endSession':
-        return backend.endSession(call, operation.sessionId, operation.end);
-      case 'deleteSession':
-        return backend.deleteSession(call, operation.sessionId);
       case 'createShare':
         return backend.createShare(call, { sessionId: operation.sessionId, id: operation.shareId });
-      case 'revokeShare':
-        return backend.revokeShare(call, operation.shareId);
+      default:
+        return sendWithdrawal(backend, call, operation);
     }
   }, SYNC_TIMEOUT_MS);
 }

@@ -3,7 +3,12 @@ import { createStore } from 'zustand/vanilla';
 import { isPrimaryDevice, type Identity } from '@core/crew/identity';
 import { Emitter } from '@core/runtime/emitter';
 import { getBackoffMs } from '@core/sync/backoff';
-import { isUrgent, requiresPrimaryRole, type SyncOperation } from '@core/sync/syncOperation';
+import {
+  getOperationKey,
+  isUrgent,
+  requiresPrimaryRole,
+  type SyncOperation,
+} from '@core/sync/syncOperation';
 import {
   createSyncQueue,
   enqueueOperation,
@@ -72,13 +77,21 @@ export class SyncQueueService {
     this.sendDueOperations();
   }
 
+  /** Removes the queued copy of an operation that was delivered by other means. */
+  discardOperation(operation: SyncOperation): void {
+    const queue = this.store.getState();
+    const key = getOperationKey(operation);
+    const queued = queue.operations.find((candidate) => getOperationKey(candidate) === key);
+    if (queued) this.commitQueue(removeOperation(queue, queued));
+  }
+
   /** Ends every backoff delay. */
   retryNow(): void {
     for (const operation of this.store.getState().operations) this.retries.delete(operation);
     this.sendDueOperations();
   }
 
-  /** A sign-out keeps the queue, so that a pending deletion is sent after the next sign-in. */
+  /** A sign-out keeps the queue, so that a later deletion is sent after the next sign-in. */
   private handleIdentity(identity: Identity): void {
     if (!identity.account) return;
     const queue = this.store.getState();
