@@ -57,9 +57,14 @@ test('the crew are told when the watch ends', async ({ phone, secondPhone }) => 
 
 test('a quiet primary shows as link lost', async ({ phone, secondPhone, server }) => {
   await phone.page.close();
-  await server.database.query("UPDATE boats SET live_updated_at = now() - interval '61 s'");
 
-  await expect(getFollowStatus(secondPhone)).toContainText(/Link lost.*The boat has gone quiet/);
+  // The update is repeated because the primary's last write can still be in flight.
+  await expect
+    .poll(async () => {
+      await server.database.query("UPDATE boats SET live_updated_at = now() - interval '61 s'");
+      return getFollowStatus(secondPhone).textContent();
+    })
+    .toMatch(/Link lost.*The boat has gone quiet/);
   await expect(getWatchStatus(secondPhone)).not.toContainText('Armed');
 });
 

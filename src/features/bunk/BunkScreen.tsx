@@ -48,7 +48,7 @@ export function BunkScreen() {
               variant="titleLarge"
               numberOfLines={1}
               maxFontSizeMultiplier={1.5}
-              style={[styles.caption, { color }]}
+              style={styles.caption}
             >
               {headline}
             </Text>
