@@ -20,7 +20,7 @@ const TIMESCALES = {
     timeConstantS: 3,
     maxSpeedMPerS: 0.5,
     baselineMinutes: [1, 6],
-    marginM: 7.6,
+    marginM: 7.4,
     noiseMarginRatio: 1.3,
   },
   /** A boat length in five minutes. */

@@ -11,7 +11,7 @@ const SPREAD_RATIO = 1.5;
 /** Share of the distance left to the taut radius that an ordinary gust takes up. */
 const STRETCH_RATIO = 0.2;
 /** On a new bearing, the pin's error and the lie of the chain change the distance. */
-const TURN_MARGIN_M = 2;
+const TURN_MARGIN_M = 3;
 const FULL_TURN_DEG = 60;
 
 /** The rode is slack when the boat lies this far inside its reach. */
