@@ -9,5 +9,5 @@ test('a sparse track is interpolated to one offset per second', () => {
     { t: 4000, ...getDestination(anchor, 0, 18), accuracyM: 5 },
   ];
   const northingsM = [...resampleTrack(fixes, anchor)].map(({ northM }) => Math.round(northM));
-  expect(northingsM).toEqual([10, 12, 14, 16]);
+  expect(northingsM).toEqual([10, 12, 14, 16, 18]);
 });

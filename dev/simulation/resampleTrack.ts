@@ -8,8 +8,7 @@ import type { Measurement } from './gpsModel';
 export function* resampleTrack(fixes: Fix[], anchor: Position): Generator<Measurement, undefined> {
   let timeMs = fixes[0]?.t ?? 0;
   for (const [index, fromFix] of fixes.entries()) {
-    const toFix = fixes[index + 1];
-    if (!toFix) return;
+    const toFix = fixes[index + 1] ?? { ...fromFix, t: timeMs + 1000 };
     const from = getOffset(anchor, fromFix);
     const to = getOffset(anchor, toFix);
     for (; timeMs < toFix.t; timeMs += 1000) {

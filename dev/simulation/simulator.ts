@@ -86,14 +86,13 @@ export class Simulator {
     this.store.setState({ boat: createBoatState(ORIGIN_OFFSET, conditions) });
   }
 
-  /** Anchors the boat as `setup` describes, unless it is already anchored. */
+  /** Applies the rode of `setup`. A boat that is already anchored keeps its anchor and position. */
   anchorToSetup(setup: AnchorSetup): void {
     const { boat, conditions } = this.store.getState();
-    if (boat) return;
     const reachM = Math.min(getReachM(setup), getSwingCircle(setup).radiusM - conditions.phoneAftM);
     this.store.setState({
       conditions: { ...conditions, reachM },
-      boat: createBoatState(getOffset(SIMULATION_ORIGIN, setup.anchor), conditions),
+      boat: boat ?? createBoatState(getOffset(SIMULATION_ORIGIN, setup.anchor), conditions),
     });
   }
 
