@@ -34,7 +34,7 @@ function AppScreens() {
   const { hasCompletedWelcome } = useSettings();
   const isCovered = useServiceState(useServices().outputs.store, ({ alerts }) => alerts.length > 0);
   return (
-    <View aria-hidden={isCovered} collapsable={false} style={styles.screens}>
+    <View role="main" aria-hidden={isCovered} collapsable={false} style={styles.screens}>
       <ScreenErrorBoundary>
         <Portal.Host>
           {hasCompletedWelcome ? (

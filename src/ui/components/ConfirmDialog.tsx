@@ -32,7 +32,12 @@ export function ConfirmDialog({
   return (
     <Portal>
       <Modal visible onDismiss={onCancel} contentContainerStyle={[styles.dialog, colors]}>
-        <ScrollView role="dialog" aria-label={title} contentContainerStyle={styles.content}>
+        <ScrollView
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          contentContainerStyle={styles.content}
+        >
           <Text role="heading" variant="titleLarge">
             {title}
           </Text>

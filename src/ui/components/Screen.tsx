@@ -58,6 +58,7 @@ export function Screen({
         </View>
         {isScrollable ? (
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.column, styles.content]}
           >
