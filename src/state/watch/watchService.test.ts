@@ -92,6 +92,15 @@ test('a snooze keeps its deadline across a restart', async () => {
   ]);
 });
 
+test('a restart in the first minute of a watch with GPS does not ring Stale', async () => {
+  const app = await startArmedApp();
+  for (let second = 0; second < 45; second++) await app.sendFix(10);
+
+  const restartedApp = await app.restartApp(1);
+
+  expect(restartedApp.getOutputs().siren).toBeNull();
+});
+
 test('a stopped watch does not resume', async () => {
   const app = await startArmedApp();
   app.services.watch.stop();

@@ -44,12 +44,14 @@ export interface WatchTransition {
   next: WatchState;
 }
 
-function requiresImmediateSave({ previous, next }: WatchTransition): boolean {
+function restartsSaveInterval({ previous, next }: WatchTransition): boolean {
+  return previous === null || previous.setup !== next.setup || previous.alarms !== next.alarms;
+}
+
+/** These decide the GPS timeouts after a restart. */
+function requiresExtraSave({ previous, next }: WatchTransition): boolean {
   return (
-    previous === null ||
-    previous.setup !== next.setup ||
-    previous.alarms !== next.alarms ||
-    !shallow(previous.settings, next.settings)
+    previous?.gps.isConfirmed !== next.gps.isConfirmed || !shallow(previous.settings, next.settings)
   );
 }
 
@@ -149,8 +151,10 @@ export class WatchService {
       location: { mode: 'watch', intervalS: state.settings.intervalS },
       watchdogDelayMs: getWatchdogDelayMs(state),
     });
-    if (requiresImmediateSave(transition)) this.periodicSave.reset();
-    if (this.periodicSave.tryAcquire(state.clock.nowMs)) void documents.write(watchDocument, state);
+    if (restartsSaveInterval(transition)) this.periodicSave.reset();
+    if (this.periodicSave.tryAcquire(state.clock.nowMs) || requiresExtraSave(transition)) {
+      void documents.write(watchDocument, state);
+    }
     this.store.setState({ state, snapshot });
   }
 
