@@ -35,6 +35,16 @@ test.each([-600, 600])('the first fix arms a phone whose clock is %d s off', asy
   expect(getSnapshot(app).status).toBe('armed');
 });
 
+test('a cached fix from before arming without a position raises no alarm', async () => {
+  const app = await startTestApp();
+  app.services.watch.arm(createSetup());
+
+  const cachedFix = { ...ANCHOR, lat: ANCHOR.lat + 0.005, t: app.time.wallMs - 600_000 };
+  app.phone.fixes.emit([{ ...cachedFix, accuracyM: 5 }]);
+
+  expect(app.getOutputs().siren).toBeNull();
+});
+
 test('arming again keeps the running watch', async () => {
   const app = await startArmedApp();
 

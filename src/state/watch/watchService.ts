@@ -6,7 +6,11 @@ import type { AnchorSetup } from '@core/anchor/anchorSetup';
 import { Emitter } from '@core/runtime/emitter';
 import { Throttle } from '@core/runtime/throttle';
 import { expireUndatedState } from '@core/session/expireUndatedState';
-import { watchSettingsSchema, type WatchSettings } from '@core/settings/settings';
+import {
+  getStaleTimeoutMs,
+  watchSettingsSchema,
+  type WatchSettings,
+} from '@core/settings/settings';
 import { reduceWatch } from '@core/watch/reduceWatch';
 import type { WatchEvent } from '@core/watch/watchEvent';
 import { getWatchdogDelayMs } from '@core/watch/watchSelectors';
@@ -92,13 +96,16 @@ export class WatchService {
   arm(setup: AnchorSetup): void {
     const { ports, position } = this.dependencies;
     if (this.store.getState().state) return;
+    const reading = ports.clock.read();
+    const settings = this.getWatchSettings();
+    const staleTimestamp = reading.wallMs - getStaleTimeoutMs(settings);
     const options = {
       sessionId: ports.device.createUuid(),
       setup,
-      settings: this.getWatchSettings(),
-      previousFixTimestamp: position.store.getState().fix?.t,
+      settings,
+      previousFixTimestamp: position.store.getState().fix?.t ?? staleTimestamp,
     };
-    const state = createWatchState(options, ports.clock.read());
+    const state = createWatchState(options, reading);
     // Measuring the offset again takes three fixes, which can exceed the stale timeout.
     const timeline = { ...state.timeline, offsetMs: position.getClockOffsetMs() };
     this.commitTransition({ previous: null, next: { ...state, timeline } });
