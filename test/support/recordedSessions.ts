@@ -8,18 +8,23 @@ import { reduceWatch } from '@core/watch/reduceWatch';
 import { createWatchState } from '@core/watch/watchState';
 import { DocumentStore } from '@data/documentStore';
 import { SessionRepository } from '@data/history/sessionRepository';
+import type { KeyValueStore } from '@ports/storage';
 
 import { ANCHOR, createSetup, START_TIME_MS } from './fixtures';
 
 /** A repository over `storage`, as a newly started app has it. */
-export function createRepository(storage) {
+export function createRepository(storage: KeyValueStore) {
   return new SessionRepository(new DocumentStore(storage, randomUUID, () => {}), randomUUID);
 }
 
 /** Runs a watch with one fix per 10 s through the real reducer and recorder. Returns its id. */
 export async function recordSession(
-  repository,
-  { startedAt = START_TIME_MS, fixCount = 6, getDistanceM = (fixIndex) => fixIndex % 20 } = {},
+  repository: SessionRepository,
+  {
+    startedAt = START_TIME_MS,
+    fixCount = 6,
+    getDistanceM = (fixIndex: number) => fixIndex % 20,
+  } = {},
 ) {
   const sessionId = randomUUID();
   const recorder = repository.createRecorder({ id: sessionId, startedAt });

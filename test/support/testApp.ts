@@ -14,6 +14,8 @@ import { createMemoryBackend } from '../backend/memory/memoryBackend';
 import { ANCHOR, START_TIME_MS } from './fixtures';
 import { MemoryStorage } from './memoryStorage';
 
+export type TestApp = Awaited<ReturnType<typeof startTestApp>>;
+
 /** Starts the app's real services over fake ports and a manual clock. */
 export async function startTestApp({
   storage = new MemoryStorage(),

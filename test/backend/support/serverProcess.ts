@@ -6,9 +6,12 @@ import { text as readText } from 'node:stream/consumers';
 
 const PROJECT_DIRECTORY = path.join(__dirname, '..', '..', '..');
 
-/** Runs the release entry in a child process. Rejects with its stderr if it does not start. */
-export async function startServerProcess(settings: Record<string, string>) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/main.ts'], {
+/** Runs a server entry in a child process. Rejects with its stderr if it does not start. */
+export async function startServerProcess(
+  settings: Record<string, string>,
+  entryPath = 'server/main.ts',
+) {
+  const child = spawn(process.execPath, ['--import', 'tsx', entryPath], {
     cwd: PROJECT_DIRECTORY,
     env: { NODE_ENV: 'production', ...settings },
   });
@@ -27,7 +30,7 @@ export async function startServerProcess(settings: Record<string, string>) {
 
   return {
     url: `http://127.0.0.1:${port}`,
-    pid: child.pid,
+    pid: child.pid as number,
     /** Resolves to the exit code. */
     stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);

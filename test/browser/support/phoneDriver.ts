@@ -1,6 +1,17 @@
 import { test as baseTest, type Page } from '@playwright/test';
 
+import type { Services } from '@state/services';
+
 import { FakePhone } from '../../../dev/phone/fakePhone';
+import type { Simulator, SimulatorState } from '../../../dev/simulation/simulator';
+
+declare global {
+  interface Window {
+    ridingLight: { simulator: Simulator; services: Services };
+  }
+}
+
+type Conditions = ReturnType<FakePhone['conditions']['getState']>;
 
 /** Controls the simulated phone behind a page. Tests operate the app itself through its screens. */
 export class PhoneDriver {
@@ -10,7 +21,14 @@ export class PhoneDriver {
   ) {}
 
   /** Loads the app with the boat held at the simulation origin and Welcome already completed. */
-  async openApp({ path = '/', settings = {}, checks = {}, conditions = {}, simulator = {} } = {}) {
+  async openApp({
+    path = '/',
+    settings = {},
+    checks = {},
+    conditions = {},
+    simulator = {},
+    storedItems = [] as [key: string, text: string][],
+  } = {}) {
     const defaultChecks = new FakePhone().conditions.getState().checks;
     const initialItems = {
       ...(this.apiUrl && { apiUrl: this.apiUrl }),
@@ -22,12 +40,16 @@ export class PhoneDriver {
         ...simulator,
       },
     };
-    await this.page.addInitScript((items) => {
-      if (localStorage.length > 0) return;
-      for (const [key, value] of Object.entries(items)) {
-        localStorage.setItem(key, JSON.stringify(value));
-      }
-    }, initialItems);
+    await this.page.addInitScript(
+      ({ values, texts }) => {
+        if (localStorage.length > 0) return;
+        for (const [key, value] of Object.entries(values)) {
+          localStorage.setItem(key, JSON.stringify(value));
+        }
+        for (const [key, text] of texts) localStorage.setItem(`phone-1/storage/${key}`, text);
+      },
+      { values: initialItems, texts: storedItems },
+    );
     await this.page.goto(path);
     await this.page.evaluate(() => window.ridingLight.services.loaded);
     await this.advanceTime(1);
@@ -46,18 +68,18 @@ export class PhoneDriver {
     await this.advanceTime(2);
   }
 
-  setSimulator(patch) {
+  setSimulator(patch: Partial<SimulatorState>) {
     return this.page.evaluate((value) => window.ridingLight.simulator.store.setState(value), patch);
   }
 
-  setConditions(patch) {
+  setConditions(patch: Partial<Conditions>) {
     return this.page.evaluate(
       (value) => window.ridingLight.simulator.phone.conditions.setState(value),
       patch,
     );
   }
 
-  setChecks(patch) {
+  setChecks(patch: Partial<Conditions['checks']>) {
     return this.page.evaluate(
       (value) => window.ridingLight.simulator.phone.setChecks(value),
       patch,

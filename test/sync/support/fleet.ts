@@ -10,9 +10,8 @@ import { createMemoryBackend } from '../../backend/memory/memoryBackend';
 import { createEmail, FUTURE_DATE, type BackendFixture } from '../../backend/support/scenarios';
 import type { TestServer } from '../../backend/support/testServer';
 import { createSetup, START_TIME_MS } from '../../support/fixtures';
-import { startTestApp } from '../../support/testApp';
+import { startTestApp, type TestApp } from '../../support/testApp';
 
-type TestApp = Awaited<ReturnType<typeof startTestApp>>;
 type Send = () => Promise<unknown>;
 
 interface Link {
@@ -46,12 +45,12 @@ export class Fleet {
       const sendTracked = () => this.trackRequest(send());
       return link.faults[name]?.(sendTracked) ?? sendTracked();
     });
-    const createSocket = (url) => new WebSocket(url) as never;
+    const createSocket = (url: string) => new WebSocket(url) as never;
     const app = await startTestApp({
       wallMs,
       server: { ...this.server, backend },
       portOverrides: (phone) =>
-        hasPush
+        hasPush && this.realServer
           ? {
               pushGateway: new ServerPushGateway(
                 this.realServer.url,
@@ -90,7 +89,9 @@ export class Fleet {
 
   async addCrew(skipper: FleetPhone, { name = 'Forepeak', ...options } = {}) {
     const crew = await this.addPhone(options);
-    await crew.services.boat.joinBoat(skipper.services.boat.store.getState().boat.joinCode, name);
+    const joinCode = skipper.services.boat.store.getState().boat?.joinCode;
+    if (!joinCode) throw new Error('skipper has no boat with a join code');
+    await crew.services.boat.joinBoat(joinCode, name);
     await this.waitForRequests();
     return crew;
   }
