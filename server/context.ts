@@ -1,6 +1,7 @@
 import type { Transporter } from 'nodemailer';
 import type { Logger } from 'pino';
 
+import type { BatchedQueries } from './batchedQueries';
 import type { ServerConfig } from './config';
 import type { Database } from './database/database';
 import type { PurchaseVerifiers } from './purchases/purchaseVerifier';
@@ -14,5 +15,6 @@ export interface ServerDependencies {
 export interface ServerContext extends ServerDependencies {
   config: ServerConfig;
   database: Database;
+  batchedQueries: BatchedQueries;
   mailer: Transporter;
 }

@@ -3,6 +3,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import { createMailer } from './auth/signInMail';
+import { createBatchedQueries } from './batchedQueries';
 import type { ServerConfig } from './config';
 import type { ServerContext, ServerDependencies } from './context';
 import { startCleanup } from './database/cleanup';
@@ -29,8 +30,9 @@ export async function startServer(
   await applyMigrations(config.databaseUrl);
 
   const database = new Database(config.databaseUrl, logger);
+  const batchedQueries = createBatchedQueries(database);
   const mailer = createMailer(config.smtpUrl);
-  const context: ServerContext = { ...dependencies, config, database, mailer };
+  const context: ServerContext = { ...dependencies, config, database, batchedQueries, mailer };
   const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createApp(context));
   const pushServer = await startPushServer(httpServer, context);
   const stopCleanup = startCleanup(context);

@@ -1,6 +1,7 @@
 import type { BoatRelation } from '@core/wire/access';
 
 import type { Queryable } from '../database/database';
+import { ACCESS_COLUMNS, getAccessTables, queryAccessBatch } from './accessBatch';
 
 export interface BoatCredentials {
   tokenHash: Buffer;
@@ -23,27 +24,13 @@ export interface DeviceAccess {
   isPremium: boolean;
 }
 
-/** Selects a `BoatAccess` from `BOAT_ACCESS_TABLES`. */
-export const BOAT_ACCESS_COLUMNS = `
-  devices.id AS "deviceId", devices.departure_reason AS "departureReason",
-  boats.id AS "boatId", boats.owner_id AS "ownerId",
-  (devices.boat_id = boats.id) IS TRUE AS "isMember",
-  (devices.user_id = boats.owner_id) IS TRUE AS "isOwner",
-  (devices.id = boats.primary_device_id) IS TRUE AS "isPrimary",
-  (users.premium_until > now()) IS TRUE AS "isPremium"`;
+const FIND_BOAT_ACCESS = {
+  name: 'find_boat_access',
+  text: `SELECT ${ACCESS_COLUMNS} FROM ${getAccessTables()}`,
+};
 
-/** Yields one row if the token hash `$1` is valid, whether or not the boat `$2` exists. */
-export const BOAT_ACCESS_TABLES = `
-  (SELECT * FROM devices WHERE token_hash = $1) AS devices
-  LEFT JOIN boats ON boats.id = $2
-  LEFT JOIN users ON users.id = boats.owner_id`;
-
-export async function findBoatAccess(database: Queryable, { tokenHash, boatId }: BoatCredentials) {
-  const [access] = await database.query<BoatAccess>(
-    { name: 'find_boat_access', text: `SELECT ${BOAT_ACCESS_COLUMNS} FROM ${BOAT_ACCESS_TABLES}` },
-    [tokenHash, boatId],
-  );
-  return access;
+export function findBoatAccesses(database: Queryable, requests: readonly BoatCredentials[]) {
+  return queryAccessBatch<BoatAccess>(database, FIND_BOAT_ACCESS, requests);
 }
 
 export async function findDeviceAccess(database: Queryable, tokenHash: Buffer) {

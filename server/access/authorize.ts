@@ -5,12 +5,7 @@ import { RefusalError } from '@core/wire/refusal';
 
 import type { ServerContext } from '../context';
 import { readIdParameter, readTokenHash } from '../http/request';
-import {
-  findBoatAccess,
-  findDeviceAccess,
-  type BoatAccess,
-  type BoatCredentials,
-} from './accessQueries';
+import { findDeviceAccess, type BoatAccess, type BoatCredentials } from './accessQueries';
 import { requireRenewal } from './premium';
 
 /** The plan that a route requires of the account, or of the boat's owner. */
@@ -41,7 +36,9 @@ export function authorizeBoat(
   plan: Plan,
 ) {
   const credentials = readBoatCredentials(request);
-  return authorizeQuery(context, role, plan, () => findBoatAccess(context.database, credentials));
+  return authorizeQuery(context, role, plan, () =>
+    context.batchedQueries.findBoatAccess(credentials),
+  );
 }
 
 /** Checks the access columns of the row that `runQuery` returns. A renewal reruns the query. */

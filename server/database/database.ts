@@ -14,7 +14,7 @@ export const CONNECTION_OPTIONS = { connectionTimeoutMillis: 5000, query_timeout
 const TRANSIENT_SQL_STATE = /^(08|40|53|55|57|23503)/;
 
 /** SQL text, or a named statement that each connection prepares once. */
-type Statement = string | { name: string; text: string };
+export type Statement = string | { name: string; text: string };
 
 export interface Queryable {
   query<Row>(statement: Statement, values?: unknown[]): Promise<Row[]>;

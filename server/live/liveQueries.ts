@@ -6,12 +6,8 @@ import {
 } from '@core/wire/live';
 import { ROLL_CALL_DURATION_MS } from '@core/wire/rollCall';
 
-import {
-  BOAT_ACCESS_COLUMNS,
-  BOAT_ACCESS_TABLES,
-  type BoatAccess,
-  type BoatCredentials,
-} from '../access/accessQueries';
+import { ACCESS_COLUMNS, getAccessTables, queryAccessBatch } from '../access/accessBatch';
+import type { BoatAccess, BoatCredentials } from '../access/accessQueries';
 import type { Queryable } from '../database/database';
 
 export interface LiveRow extends BoatAccess, BoatActivity {
@@ -20,10 +16,15 @@ export interface LiveRow extends BoatAccess, BoatActivity {
   ageMs: number;
 }
 
+interface LiveWrite extends BoatCredentials {
+  status: LiveStatus;
+  canReplaceSession: boolean;
+}
+
 const READ_LIVE = {
   name: 'read_live',
   text: `
-    SELECT ${BOAT_ACCESS_COLUMNS}, boats.name AS "boatName",
+    SELECT ${ACCESS_COLUMNS}, boats.name AS "boatName",
       primary_device_id AS "primaryDeviceId", live_revision AS revision, live_status AS status,
       live_updated_at AS "updatedAt", get_age_ms(live_updated_at) AS "ageMs",
       to_json(roll_call) AS "rollCall",
@@ -31,38 +32,59 @@ const READ_LIVE = {
         SELECT json_build_object('alarmId', alarm_id, 'ringCount', ring_count,
           'deviceId', device_id, 'deviceName', device_name)
         FROM acknowledgements
-        WHERE boat_id = $2 AND alarm_id = ANY (live_alarm_ids || roll_call.id)
+        WHERE boat_id = boats.id AND alarm_id = ANY (live_alarm_ids || roll_call.id)
         ORDER BY created_at
       )) AS acknowledgements
-    FROM ${BOAT_ACCESS_TABLES}
-    LEFT JOIN (
+    FROM ${getAccessTables()}
+    LEFT JOIN LATERAL (
       SELECT id, started_by_device_id AS "startedByDeviceId", get_age_ms(started_at) AS "ageMs"
       FROM roll_calls
-      WHERE boat_id = $2 AND get_age_ms(started_at) < ${ROLL_CALL_DURATION_MS}
+      WHERE boat_id = boats.id AND get_age_ms(started_at) < ${ROLL_CALL_DURATION_MS}
       ORDER BY started_at DESC LIMIT 1
     ) AS roll_call ON true`,
 };
 
-// The conditions on "boats" are re-evaluated after a wait for its row lock. They therefore hold
-// against a concurrent change of primary, a newer write, and the end or deletion of the session.
+const WRITE_REQUEST_COLUMNS = [
+  'status json',
+  '"sessionId" uuid',
+  'sequence bigint',
+  '"isEnded" boolean',
+  '"alarmIds" uuid[]',
+  '"pushKey" text',
+  '"canReplaceSession" boolean',
+];
+
+// Taking the row lock re-evaluates the conditions on "boats". They therefore hold against a
+// concurrent change of primary, a newer write, and the end or deletion of the session. A boat that
+// another transaction has locked is skipped, so a batch neither waits nor deadlocks.
 const WRITE_LIVE = {
   name: 'write_live',
   text: `
     WITH access AS (
-      SELECT ${BOAT_ACCESS_COLUMNS}, live_sequence AS "storedSequence" FROM ${BOAT_ACCESS_TABLES}
+      SELECT ${ACCESS_COLUMNS}, live_sequence AS "storedSequence", status, "sessionId", sequence,
+        "isEnded", "alarmIds", "pushKey", "canReplaceSession"
+      FROM ${getAccessTables(WRITE_REQUEST_COLUMNS)}
+    ), permitted AS (
+      SELECT access.* FROM access, LATERAL (
+        SELECT FROM boats
+        WHERE id = "boatId" AND primary_device_id = "deviceId" AND "isPremium"
+          AND (live_sequence IS NULL OR live_sequence < sequence)
+          AND CASE WHEN live_session_id = "sessionId" THEN NOT live_is_ended
+            ELSE "canReplaceSession" END
+        FOR NO KEY UPDATE SKIP LOCKED
+      ) AS locked_boat
     ), written AS (
-      UPDATE boats SET live_status = $3, live_session_id = $4, live_sequence = $5,
-        live_is_ended = $6, live_alarm_ids = $7, live_push_key = $8,
-        live_revision = live_revision + 1, live_updated_at = now()
-      FROM access
-      WHERE boats.id = $2 AND primary_device_id = access."deviceId" AND access."isPremium"
-        AND (live_sequence IS NULL OR live_sequence < $5)
-        AND CASE WHEN live_session_id = $4 THEN NOT live_is_ended ELSE $9 END
-      RETURNING live_sequence
+      UPDATE boats SET live_status = status, live_session_id = "sessionId",
+        live_sequence = sequence, live_is_ended = "isEnded", live_alarm_ids = "alarmIds",
+        live_push_key = "pushKey", live_revision = live_revision + 1, live_updated_at = now()
+      FROM permitted
+      WHERE id = "boatId" AND id = ANY (ARRAY(SELECT "boatId" FROM permitted)) -- Uses the index.
+      RETURNING "requestIndex", live_sequence
     )
-    SELECT access.*, written.live_sequence IS NOT NULL AS "isApplied",
-      coalesce(written.live_sequence, access."storedSequence") AS sequence
-    FROM access LEFT JOIN written ON true`,
+    SELECT "requestIndex", "deviceId", "departureReason", "boatId", "ownerId", "isMember",
+      "isOwner", "isPrimary", "isPremium", live_sequence IS NOT NULL AS "isApplied",
+      coalesce(live_sequence, "storedSequence") AS sequence
+    FROM access LEFT JOIN written USING ("requestIndex")`,
 };
 
 /** A status is pushed only if this key changes. Positions travel by poll. */
@@ -71,36 +93,28 @@ function getPushKey({ sessionId, state, alarms = [] }: LiveStatus): string {
   return [sessionId, state, ...rings].join(' ');
 }
 
-/** Reads access and status in one statement. The caller must authorize the returned row. */
-export async function readLiveRow(database: Queryable, { tokenHash, boatId }: BoatCredentials) {
-  const [row] = await database.query<LiveRow>(READ_LIVE, [tokenHash, boatId]);
-  return row;
+/** Reads access and status in one statement. The caller must authorize each returned row. */
+export function readLiveRows(database: Queryable, requests: readonly BoatCredentials[]) {
+  return queryAccessBatch<LiveRow>(database, READ_LIVE, requests);
 }
 
-/** Writes `status` only for the primary of a premium boat, and returns the access it found. */
-export async function writeLiveStatus(
-  database: Queryable,
-  credentials: BoatCredentials,
-  status: LiveStatus,
-  { canReplaceSession } = { canReplaceSession: false },
-) {
-  const [row] = await database.query<BoatAccess & LiveWriteResult>(WRITE_LIVE, [
-    credentials.tokenHash,
-    credentials.boatId,
-    JSON.stringify(status),
-    status.sessionId,
-    getWriteSequence(status, Date.now()),
-    status.state === 'ended',
-    status.alarms?.map((alarm) => alarm.id) ?? [],
-    getPushKey(status),
-    canReplaceSession,
-  ]);
-  return row;
+/** Applies only the `writes` of a premium boat's primary, and returns the access of each. */
+export function writeLiveStatuses(database: Queryable, writes: readonly LiveWrite[]) {
+  const requests = writes.map(({ status, ...write }) => ({
+    ...write,
+    status,
+    sessionId: status.sessionId,
+    sequence: getWriteSequence(status, Date.now()),
+    isEnded: status.state === 'ended',
+    alarmIds: status.alarms?.map((alarm) => alarm.id) ?? [],
+    pushKey: getPushKey(status),
+  }));
+  return queryAccessBatch<BoatAccess & LiveWriteResult>(database, WRITE_LIVE, requests);
 }
 
 /**
- * Like `writeLiveStatus`, and also accepts the first status of a session. `transaction` must hold
- * the boat's lock, so that the session cannot end or be deleted between the check and the write.
+ * Writes `status` even if it is the first of its session. `transaction` must hold the boat's lock,
+ * so that the session cannot end or be deleted between the check and the write.
  */
 export async function writeLiveStatusUnderLock(
   transaction: Queryable,
@@ -112,7 +126,10 @@ export async function writeLiveStatusUnderLock(
     [credentials.boatId, status.sessionId],
   );
   const canReplaceSession = closedSessions.length === 0;
-  return writeLiveStatus(transaction, credentials, status, { canReplaceSession });
+  const [row] = await writeLiveStatuses(transaction, [
+    { ...credentials, status, canReplaceSession },
+  ]);
+  return row;
 }
 
 /** Ends the live status if it belongs to `sessionId`. A null `finalStatus` erases it. */

@@ -3,7 +3,6 @@ import type { LiveView } from '@core/wire/live';
 import type { BoatCredentials } from '../access/accessQueries';
 import { authorizeQuery } from '../access/authorize';
 import type { ServerContext } from '../context';
-import { readLiveRow } from './liveQueries';
 
 /** The authorized view that both the poll and the push deliver. */
 export async function readLiveView(
@@ -11,7 +10,7 @@ export async function readLiveView(
   credentials: BoatCredentials,
 ): Promise<LiveView> {
   const row = await authorizeQuery(context, 'member', 'premium', () =>
-    readLiveRow(context.database, credentials),
+    context.batchedQueries.readLiveRow(credentials),
   );
   const { boatId, boatName, primaryDeviceId, revision, acknowledgements, rollCall } = row;
   const activity = { boatId, boatName, primaryDeviceId, revision, acknowledgements, rollCall };

@@ -4,17 +4,20 @@ import type { BoatCredentials } from '../access/accessQueries';
 import { authorizeQuery } from '../access/authorize';
 import { lockBoat } from '../boats/boatTransaction';
 import type { ServerContext } from '../context';
-import { writeLiveStatus, writeLiveStatusUnderLock } from './liveQueries';
+import { writeLiveStatusUnderLock } from './liveQueries';
 
-/** Authorizes and stores `status`. A newer status of the running session takes one statement. */
+/**
+ * Authorizes and stores `status`. A newer status of the running session takes one statement, unless
+ * the boat is locked or the batch holds another write to it.
+ */
 export async function saveLiveStatus(
   context: ServerContext,
   credentials: BoatCredentials,
   status: LiveStatus,
 ): Promise<LiveWriteResult> {
-  const { database } = context;
+  const { database, batchedQueries } = context;
   const result = await authorizeQuery(context, 'primary', 'premium', () =>
-    writeLiveStatus(database, credentials, status),
+    batchedQueries.writeLiveStatus({ ...credentials, status, canReplaceSession: false }),
   );
   if (result.isApplied) return result;
 

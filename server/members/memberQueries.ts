@@ -77,9 +77,12 @@ export async function detachDevice(transaction: Queryable, boatId: string, devic
 export async function savePresence(database: Queryable, deviceId: string, presence: Presence) {
   const { wakeState, batteryPct, deviceName, sequence } = presence;
   await database.query(
-    `UPDATE devices SET wake_state = $2, battery_pct = $3, name = coalesce($4, name),
-       presence_sequence = $5, last_seen_at = now()
-     WHERE id = $1 AND ((presence_sequence > $5) IS NOT TRUE OR get_age_ms(last_seen_at) > $6)`,
+    {
+      name: 'save_presence',
+      text: `UPDATE devices SET wake_state = $2, battery_pct = $3, name = coalesce($4, name),
+          presence_sequence = $5, last_seen_at = now()
+        WHERE id = $1 AND ((presence_sequence > $5) IS NOT TRUE OR get_age_ms(last_seen_at) > $6)`,
+    },
     [deviceId, wakeState, batteryPct, deviceName, sequence, PRESENCE_INTERVAL_MS],
   );
 }
