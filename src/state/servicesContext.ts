@@ -7,6 +7,9 @@ import type { Services } from './services';
 
 export const ServicesContext = createContext<Services | null>(null);
 
+/** True inside a screen that is mounted but covered, or on another tab. */
+export const ScreenHiddenContext = createContext(false);
+
 export function useServices(): Services {
   const services = useContext(ServicesContext);
   if (!services) throw new Error('useServices was called outside ServicesContext');
@@ -14,7 +17,7 @@ export function useServices(): Services {
 }
 
 /**
- * Like zustand's `useStore`, but does not re-render while the app is in the background.
+ * Like zustand's `useStore`, but does not re-render in the background or in a hidden screen.
  * `selector` must return a stable reference for an unchanged state.
  */
 export function useServiceState<State, Selection>(
@@ -22,8 +25,10 @@ export function useServiceState<State, Selection>(
   selector: (state: State) => Selection,
 ): Selection {
   const deviceStore = useServices().inputs.store;
+  const isScreenHidden = useContext(ScreenHiddenContext);
   const subscribe = useCallback(
     (onChange: () => void) => {
+      if (isScreenHidden) return () => {};
       function notifyInForeground() {
         if (deviceStore.getState().isForeground) onChange();
       }
@@ -34,7 +39,7 @@ export function useServiceState<State, Selection>(
         unsubscribeFromDevice();
       };
     },
-    [store, deviceStore],
+    [store, deviceStore, isScreenHidden],
   );
   return useSyncExternalStore(subscribe, () => selector(store.getState()));
 }

@@ -11,6 +11,7 @@ const AGE_BANDS = [
   { maxAgeMs: 120 * MINUTE_MS, strokeOpacity: 0.28, strokeWidth: 1.25 },
   { maxAgeMs: Infinity, strokeOpacity: 0.2, strokeWidth: 1 },
 ];
+const FADE_INTERVAL_MS = 30_000;
 /** Shorter lines are merged into the next one. */
 const MIN_LINE_LENGTH = 2;
 
@@ -40,6 +41,11 @@ export function createTrackCache(viewport: Viewport, accuracyThresholdM: number)
     }
     return { startMs: fixes[0]?.t ?? 0, startPoint, endPoint, commands };
   });
+}
+
+/** Rounds `nowMs` up to the next time at which the track's fading is updated. */
+export function getFadeTimeMs(nowMs: number): number {
+  return Math.ceil(nowMs / FADE_INTERVAL_MS) * FADE_INTERVAL_MS;
 }
 
 /** A negative age occurs while a night is replayed, and is as faint as the oldest. */

@@ -1,4 +1,4 @@
-import { useMemo, type Ref } from 'react';
+import { memo, useMemo, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -33,7 +33,7 @@ const CORNER_HEIGHTS = { scaleBar: 20, withLegend: 66 };
 /** Keeps handles away from the screen's sides, where a drag is Android's Back gesture. */
 const HANDLE_SIDE_CLEARANCE = 20;
 
-interface ChartProps {
+export interface ChartProps {
   scene: ChartScene;
   showHeatmap?: boolean;
   /** Keeps the whole track in view, as well as the circle and the boat. */
@@ -142,14 +142,14 @@ function SizedChart({
 }
 
 /** The interactive chart. It fills its parent. `MiniChart` is the still variant. */
-export function Chart(props: ChartProps) {
+export const Chart = memo(function Chart(props: ChartProps) {
   const { size, handleLayout } = useLayoutSize();
   return (
     <View testID="chart" onLayout={handleLayout} style={styles.chart}>
       {size && <SizedChart {...props} size={size} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chart: { flex: 1, overflow: 'hidden' },

@@ -4,7 +4,7 @@ import { projectPosition, type Viewport } from '@core/chart/camera';
 import type { ChartPalette } from '@core/chart/chartPalette';
 import { createHeatmapCache, createHeatmapShapes } from '@core/chart/heatmap';
 import { formatTranslation } from '@core/chart/shapes';
-import { createTrackCache, createTrackShapes } from '@core/chart/trackShapes';
+import { createTrackCache, createTrackShapes, getFadeTimeMs } from '@core/chart/trackShapes';
 import { getDistanceM } from '@core/geo/geodesy';
 import type { Position } from '@core/geo/position';
 import type { Fix } from '@core/watch/fix';
@@ -12,7 +12,6 @@ import { useSettings } from '@state/servicesContext';
 
 import { ShapeLayer } from './ShapeLayer';
 
-const FADE_INTERVAL_MS = 30_000;
 /** The projection is re-centred when the track has moved this far, to keep it accurate. */
 const MAX_ORIGIN_DISTANCE_M = 1000;
 
@@ -42,7 +41,7 @@ function useLayerProjection(viewport: Viewport, position: Position) {
 export function TrackLayers({ viewport, palette, showHeatmap, ...props }: TrackLayersProps) {
   // Deferred, so that the boat and the readings never wait for a long track.
   const track = useDeferredValue(props.track);
-  const fadeMs = useDeferredValue(Math.ceil(props.nowMs / FADE_INTERVAL_MS) * FADE_INTERVAL_MS);
+  const fadeMs = useDeferredValue(getFadeTimeMs(props.nowMs));
   const { accuracyThresholdM } = useSettings();
   const { projection, transform } = useLayerProjection(viewport, track.at(-1) ?? viewport.center);
 

@@ -1,8 +1,9 @@
+import { useIsFocused } from 'expo-router';
 import { useRef, useState } from 'react';
 import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useServices, useServiceState } from '@state/servicesContext';
+import { ScreenHiddenContext, useServices, useServiceState } from '@state/servicesContext';
 import { MAX_CONTENT_WIDTH, SPACING, TOUCH_TARGET } from '@ui/metrics';
 
 import { AnchorActions } from '../anchor/AnchorActions';
@@ -11,7 +12,7 @@ import { DraftNotices } from '../anchor/DraftNotices';
 import { DraftRail } from '../anchor/DraftRail';
 import { useDraftChartProps } from '../anchor/useDraftChartProps';
 import { useLiveScene } from '../anchor/useLiveScene';
-import { Chart, type ChartController } from '../chart/Chart';
+import { Chart, type ChartController, type ChartProps } from '../chart/Chart';
 import { useLayoutSize } from '../chart/useLayoutSize';
 import { CrewNotices } from '../crew/CrewNotices';
 import { useFollowedBoatName } from '../crew/followHooks';
@@ -31,10 +32,15 @@ function WatchFooter() {
   return boatName ? <FollowStatusCard boatName={boatName} /> : <AnchorActions />;
 }
 
-export function WatchScreen() {
+/** Subscribes to the watch itself, so that a fix does not render the rest of the screen. */
+function LiveChart(props: Omit<ChartProps, 'scene'>) {
+  const sceneProps = useDraftChartProps(useLiveScene());
+  return <Chart {...props} {...sceneProps} />;
+}
+
+function WatchLayout() {
   const followedBoatName = useFollowedBoatName();
   const isEditing = useServiceState(useServices().anchorDraft.store, ({ draft }) => draft !== null);
-  const chartProps = useDraftChartProps(useLiveScene());
   const chartRef = useRef<ChartController>(null);
   const [showHeatmap, setShowHeatmap] = useState(false);
   const safeAreaTop = useSafeAreaInsets().top;
@@ -50,12 +56,11 @@ export function WatchScreen() {
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <View style={styles.fill}>
         <View style={StyleSheet.absoluteFill}>
-          <Chart
+          <LiveChart
             ref={chartRef}
             insets={insets}
             showHeatmap={showHeatmap && !isEditing}
             onPress={() => Keyboard.dismiss()}
-            {...chartProps}
           />
         </View>
         <ScrollView
@@ -95,6 +100,15 @@ export function WatchScreen() {
         </View>
       </View>
     </KeyboardAvoidingView>
+  );
+}
+
+export function WatchScreen() {
+  const isFocused = useIsFocused();
+  return (
+    <ScreenHiddenContext value={!isFocused}>
+      <WatchLayout />
+    </ScreenHiddenContext>
   );
 }
 
