@@ -8,6 +8,9 @@ const DECIMAL_PLACE_COUNT = 7;
 const HEMISPHERE_PATTERN = /[NSEW]/i;
 const NUMBER_PATTERN = /\d+([.,]\d+)?/g;
 const DECIMAL_NUMBER_PATTERN = /(\d+)[.,](\d+)/g;
+/** Two numbers that a hemisphere, a sign or punctuation separates. `50 09` could be one latitude. */
+const DEGREE_PAIR_PATTERN = /^\D*\d+([.,]\d+)?\D*([NSEW;-]|, )\D*\d+([.,]\d+)?\D*$/i;
+const WHOLE_DEGREES_PATTERN = /^\d{1,3}$/;
 /** Degrees and minutes for each of latitude and longitude. */
 const MAX_NUMBER_COUNT_WITHOUT_SECONDS = 4;
 
@@ -19,6 +22,12 @@ function normalizePunctuation(text: string): string {
     .replace(/[()]/g, '')
     .replace(/(\d)-(?=\d.*[EW])/gi, '$1 ')
     .trim();
+}
+
+/** The library needs a fraction on degrees that no minutes follow. */
+function addMissingFractions(text: string): string {
+  if (!DEGREE_PAIR_PATTERN.test(text)) return text;
+  return text.replace(NUMBER_PATTERN, (number) => number.replace(WHOLE_DEGREES_PATTERN, '$&.0'));
 }
 
 /**
@@ -35,7 +44,7 @@ function padFractions(text: string): string {
 }
 
 function convertCoordinates(text: string): Position | null {
-  const normalizedText = padFractions(normalizePunctuation(text));
+  const normalizedText = padFractions(addMissingFractions(normalizePunctuation(text)));
   try {
     const { decimalLatitude, decimalLongitude } = convert(normalizedText, DECIMAL_PLACE_COUNT);
     if (HEMISPHERE_PATTERN.test(normalizedText)) {
@@ -54,8 +63,7 @@ function convertCoordinates(text: string): Position | null {
 /** The library rejects a longitude of 180°, so it is parsed as 179° and then restored. */
 function convertAntimeridianCoordinates(text: string): Position | null {
   const shiftedText = text.replace(NUMBER_PATTERN, (number) => number.replace(/^180\b/, '179'));
-  // The library also needs a fraction on degrees that no minutes follow.
-  const position = convertCoordinates(shiftedText.replace(/\b179(?=\D*$)/, '179.0'));
+  const position = convertCoordinates(shiftedText);
   if (!position || Math.abs(position.lon) !== 179) return null;
   return { lat: position.lat, lon: Math.sign(position.lon) * 180 };
 }
