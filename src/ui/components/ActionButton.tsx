@@ -3,7 +3,13 @@ import { ActivityIndicator, Text } from 'react-native-paper';
 
 import type { Palette } from '@core/theme/palette';
 
-import { DISABLED_OPACITY, PRESSED_OPACITY, SPACING, TOUCH_TARGET } from '../metrics';
+import {
+  DISABLED_OPACITY,
+  MAX_TEXT_SCALE,
+  PRESSED_OPACITY,
+  SPACING,
+  TOUCH_TARGET,
+} from '../metrics';
 import { usePalette } from '../theme';
 import { Icon, type IconName } from './Icon';
 
@@ -77,6 +83,7 @@ export function ActionButton({
       {icon && !isBusy && <Icon name={icon} color={color} />}
       <Text
         variant={size === 'alarm' ? 'titleLarge' : 'titleMedium'}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE.prominent}
         style={[styles.label, { color }]}
       >
         {label}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 
-import { RADIUS, SPACING, TOUCH_TARGET } from '../metrics';
+import { MAX_TEXT_SCALE, RADIUS, SPACING, TOUCH_TARGET } from '../metrics';
 import { usePalette } from '../theme';
 
 export interface Choice<Value> {
@@ -38,6 +38,7 @@ export function ChoiceGroup<Value>({ label, choices, value, onChange }: ChoiceGr
           >
             <Text
               variant="labelLarge"
+              maxFontSizeMultiplier={MAX_TEXT_SCALE.prominent}
               style={{ color: isSelected ? palette.onPrimary : palette.text }}
             >
               {choice.label}

@@ -1,9 +1,7 @@
-import { ScrollView, StyleSheet } from 'react-native';
-import { Modal, Portal, Text } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 
-import { RADIUS, SPACING } from '../metrics';
-import { usePalette } from '../theme';
 import { ActionButton } from './ActionButton';
+import { Dialog } from './Dialog';
 
 interface ConfirmDialogProps {
   title: string;
@@ -16,7 +14,6 @@ interface ConfirmDialogProps {
   onCancel: () => void;
 }
 
-/** Visible for as long as it is mounted. It renders in a portal, so an alarm can cover it. */
 export function ConfirmDialog({
   title,
   message,
@@ -27,42 +24,20 @@ export function ConfirmDialog({
   onConfirm,
   onCancel,
 }: ConfirmDialogProps) {
-  const palette = usePalette();
-  const colors = { backgroundColor: palette.surface, borderColor: palette.divider };
+  const actions = (
+    <>
+      <ActionButton
+        variant={isDestructive ? 'destructive' : 'main'}
+        size={buttonSize}
+        label={confirmLabel}
+        onPress={onConfirm}
+      />
+      <ActionButton variant="text" size={buttonSize} label={cancelLabel} onPress={onCancel} />
+    </>
+  );
   return (
-    <Portal>
-      <Modal visible onDismiss={onCancel} contentContainerStyle={[styles.dialog, colors]}>
-        <ScrollView
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          contentContainerStyle={styles.content}
-        >
-          <Text role="heading" variant="titleLarge">
-            {title}
-          </Text>
-          <Text variant="bodyLarge">{message}</Text>
-          <ActionButton
-            variant={isDestructive ? 'destructive' : 'main'}
-            size={buttonSize}
-            label={confirmLabel}
-            onPress={onConfirm}
-          />
-          <ActionButton variant="text" size={buttonSize} label={cancelLabel} onPress={onCancel} />
-        </ScrollView>
-      </Modal>
-    </Portal>
+    <Dialog title={title} actions={actions} onDismiss={onCancel}>
+      <Text variant="bodyLarge">{message}</Text>
+    </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  dialog: {
-    alignSelf: 'center',
-    width: '88%',
-    maxWidth: 400,
-    maxHeight: '90%',
-    borderWidth: 1,
-    borderRadius: RADIUS.card,
-  },
-  content: { gap: SPACING.md, padding: SPACING.xl, paddingBottom: SPACING.md },
-});

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { RADIUS, SPACING } from '../metrics';
+import { MAX_TEXT_SCALE, RADIUS, SPACING } from '../metrics';
 import { usePalette } from '../theme';
 import { Icon, type IconName } from './Icon';
 
@@ -21,7 +21,12 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
       <View style={[styles.badge, { backgroundColor: palette.accentContainer }]}>
         <Icon name={icon} size={40} color={palette.primary} />
       </View>
-      <Text role="heading" variant="titleLarge" style={styles.centeredText}>
+      <Text
+        role="heading"
+        variant="titleLarge"
+        maxFontSizeMultiplier={MAX_TEXT_SCALE.prominent}
+        style={styles.centeredText}
+      >
         {title}
       </Text>
       <Text variant="bodyLarge" style={[styles.centeredText, { color: palette.textMuted }]}>

@@ -9,7 +9,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { SPACING, TOUCH_TARGET } from '../metrics';
+import { MAX_TEXT_SCALE, SPACING, TOUCH_TARGET } from '../metrics';
 import { usePalette } from '../theme';
 import { Icon, type IconName } from './Icon';
 
@@ -69,10 +69,20 @@ export function HoldButton({ label, onComplete, icon, size = 'main', style }: Ho
       <Animated.View style={[styles.fill, { backgroundColor: palette.accent }, fillStyle]} />
       {icon && <Icon name={icon} />}
       <View style={styles.labels}>
-        <Text selectable={false} variant="titleMedium" style={styles.centeredText}>
+        <Text
+          selectable={false}
+          variant="titleMedium"
+          maxFontSizeMultiplier={MAX_TEXT_SCALE.pinned}
+          style={styles.centeredText}
+        >
           {label}
         </Text>
-        <Text selectable={false} variant="bodySmall" style={styles.centeredText}>
+        <Text
+          selectable={false}
+          variant="bodySmall"
+          maxFontSizeMultiplier={MAX_TEXT_SCALE.pinned}
+          style={styles.centeredText}
+        >
           {isPressed ? 'Keep holding…' : 'Press and hold'}
         </Text>
       </View>

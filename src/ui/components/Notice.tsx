@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { RADIUS, SPACING, TOUCH_TARGET } from '../metrics';
+import { MAX_TEXT_SCALE, RADIUS, SPACING, TOUCH_TARGET } from '../metrics';
 import { getToneColors, usePalette, type Tone } from '../theme';
 import { ActionButton } from './ActionButton';
 import { Icon, type IconName } from './Icon';
+import { LiveRegion } from './LiveRegion';
 
 const TONE_ICONS: Record<Tone, IconName> = {
   neutral: 'information-outline',
@@ -21,17 +22,25 @@ export interface NoticeProps {
 }
 
 export function Notice({ message, tone = 'caution', icon, action }: NoticeProps) {
-  const { foreground, background } = getToneColors(usePalette(), tone);
+  const palette = usePalette();
+  const { foreground, background } = getToneColors(palette, tone);
   return (
-    <View aria-live="polite" style={[styles.notice, { backgroundColor: background }]}>
+    <LiveRegion
+      announcement={message}
+      style={[styles.notice, { backgroundColor: background, borderColor: palette.outline }]}
+    >
       <View style={styles.content}>
         <Icon name={icon ?? TONE_ICONS[tone]} size={20} color={foreground} />
-        <Text variant="bodyMedium" style={[styles.message, { color: foreground }]}>
+        <Text
+          variant="bodyMedium"
+          maxFontSizeMultiplier={MAX_TEXT_SCALE.prominent}
+          style={[styles.message, { color: foreground }]}
+        >
           {message}
         </Text>
       </View>
       {action && <ActionButton variant="text" label={action.label} onPress={action.onPress} />}
-    </View>
+    </LiveRegion>
   );
 }
 
@@ -41,6 +50,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
+    borderWidth: StyleSheet.hairlineWidth,
     borderRadius: RADIUS.control,
   },
   content: {

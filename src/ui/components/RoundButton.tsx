@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet } from 'react-native';
+import { Text } from 'react-native-paper';
 
 import { PRESSED_OPACITY, RADIUS, TOUCH_TARGET } from '../metrics';
 import { usePalette } from '../theme';
@@ -8,14 +9,24 @@ interface RoundButtonProps {
   icon: IconName;
   label: string;
   onPress: () => void;
+  /** One short word under an icon that is not self-explanatory. */
+  caption?: string;
   /** When defined, the button is a toggle. */
   isOn?: boolean;
   /** Omits the fill and border, for headers and rows. */
   isPlain?: boolean;
 }
 
-export function RoundButton({ icon, label, onPress, isOn, isPlain = false }: RoundButtonProps) {
+export function RoundButton({
+  icon,
+  label,
+  onPress,
+  caption,
+  isOn,
+  isPlain = false,
+}: RoundButtonProps) {
   const palette = usePalette();
+  const color = isOn ? palette.onPrimary : palette.text;
   const filledStyle = {
     backgroundColor: isOn ? palette.primary : palette.surface,
     borderColor: palette.outline,
@@ -33,7 +44,12 @@ export function RoundButton({ icon, label, onPress, isOn, isPlain = false }: Rou
         pressed && { opacity: PRESSED_OPACITY },
       ]}
     >
-      <Icon name={icon} color={isOn ? palette.onPrimary : palette.text} />
+      <Icon name={icon} size={caption ? 20 : 24} color={color} />
+      {caption !== undefined && (
+        <Text allowFontScaling={false} style={[styles.caption, { color }]}>
+          {caption}
+        </Text>
+      )}
     </Pressable>
   );
 }
@@ -46,4 +62,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  caption: { fontSize: 10, lineHeight: 13, letterSpacing: -0.3, marginBottom: 6 },
 });

@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { Text } from 'react-native-paper';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 
-import { MAX_CONTENT_WIDTH, SPACING, TOUCH_TARGET } from '../metrics';
+import { MAX_CONTENT_WIDTH, MAX_TEXT_SCALE, SPACING, TOUCH_TARGET } from '../metrics';
 import { usePalette } from '../theme';
 import { RoundButton } from './RoundButton';
 
@@ -49,7 +49,7 @@ export function Screen({
             role="heading"
             variant={isTab ? 'headlineMedium' : 'titleLarge'}
             numberOfLines={2}
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE.prominent}
             style={styles.fill}
           >
             {title}

@@ -13,18 +13,19 @@ import {
   BackHandler,
   Keyboard,
   Platform,
-  ScrollView,
   StyleSheet,
   TextInput,
   useWindowDimensions,
   View,
+  type ScrollView,
   type ScrollViewProps,
 } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Divider, Text } from 'react-native-paper';
 
-import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../metrics';
+import { MAX_CONTENT_WIDTH, MAX_TEXT_SCALE, RADIUS, SPACING } from '../metrics';
 import { usePalette } from '../theme';
+import { HintedScrollView } from './HintedScrollView';
 import { RoundButton } from './RoundButton';
 
 /** Window height that the content leaves for the header, the footer and the view behind. */
@@ -143,7 +144,11 @@ export function Sheet({ title, subtitle, closeLabel, onClose, footer, children }
       <GestureDetector gesture={swipe}>
         <View collapsable={false} style={styles.header}>
           <View style={styles.titles}>
-            <Text role="heading" variant="titleMedium" maxFontSizeMultiplier={1.3}>
+            <Text
+              role="heading"
+              variant="titleMedium"
+              maxFontSizeMultiplier={MAX_TEXT_SCALE.pinned}
+            >
               {title}
             </Text>
             {subtitle}
@@ -160,17 +165,16 @@ export function Sheet({ title, subtitle, closeLabel, onClose, footer, children }
         </View>
       </GestureDetector>
       {hasContent && isExpanded && (
-        <ScrollView
+        <HintedScrollView
           ref={scrollRef}
           {...scrollProps}
-          persistentScrollbar
           keyboardShouldPersistTaps="handled"
           style={[styles.scrollView, { maxHeight, borderColor: palette.divider }]}
         >
           <View ref={contentRef} collapsable={false}>
             <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
           </View>
-        </ScrollView>
+        </HintedScrollView>
       )}
       <Divider />
       <View style={styles.footer}>{footer}</View>
@@ -196,6 +200,6 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.lg,
   },
   titles: { flex: 1 },
-  scrollView: { flexGrow: 0, borderTopWidth: StyleSheet.hairlineWidth },
+  scrollView: { borderTopWidth: StyleSheet.hairlineWidth },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 });

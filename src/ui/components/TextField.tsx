@@ -1,8 +1,9 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text, TextInput, type TextInputProps } from 'react-native-paper';
 
-import { RADIUS, SPACING, TOUCH_TARGET } from '../metrics';
-import { useAppTheme } from '../theme';
+import { MAX_TEXT_SCALE, RADIUS, SPACING, TOUCH_TARGET } from '../metrics';
+import { useAppTheme, usePalette } from '../theme';
+import { LiveRegion } from './LiveRegion';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' | 'style'> {
   label: string;
@@ -10,13 +11,26 @@ export interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' |
   style?: StyleProp<ViewStyle>;
 }
 
+/** Hidden from screen readers, because the control below carries the same label. */
+export function FieldLabel({ label }: { label: string }) {
+  const palette = usePalette();
+  return (
+    <Text
+      aria-hidden
+      variant="labelLarge"
+      maxFontSizeMultiplier={MAX_TEXT_SCALE.prominent}
+      style={{ color: palette.textMuted }}
+    >
+      {label}
+    </Text>
+  );
+}
+
 export function TextField({ label, errorMessage, style, ...inputProps }: TextFieldProps) {
   const { palette, dark } = useAppTheme();
   return (
     <View style={[styles.field, style]}>
-      <Text aria-hidden variant="labelLarge" style={{ color: palette.textMuted }}>
-        {label}
-      </Text>
+      <FieldLabel label={label} />
       <TextInput
         dense
         mode="outlined"
@@ -28,9 +42,15 @@ export function TextField({ label, errorMessage, style, ...inputProps }: TextFie
         {...inputProps}
       />
       {errorMessage !== undefined && (
-        <Text role="alert" variant="bodyMedium" style={{ color: palette.alarm }}>
-          {errorMessage}
-        </Text>
+        <LiveRegion role="alert" announcement={errorMessage}>
+          <Text
+            variant="bodyMedium"
+            maxFontSizeMultiplier={MAX_TEXT_SCALE.prominent}
+            style={{ color: palette.alarm }}
+          >
+            {errorMessage}
+          </Text>
+        </LiveRegion>
       )}
     </View>
   );
