@@ -63,6 +63,20 @@ test.describe('after a drop with a good fix', () => {
     expect((await getAnchorOffset(phone)).eastM).toBeCloseTo(10, 0);
   });
 
+  test('the first drop shows the boat length without More options', async ({ phone }) => {
+    await expect(getField(phone, 'Boat length')).toBeInViewport();
+  });
+
+  test('a later drop keeps the boat length under More options', async ({ phone }) => {
+    await confirmArming(phone);
+    await stopWatch(phone);
+
+    await phone.getButton('Drop anchor').click();
+
+    await expect(phone.getButton('More options')).toContainText('Boat (12 m)');
+    await expect(getField(phone, 'Boat length')).toBeHidden();
+  });
+
   test('the second night takes two taps', async ({ phone, page }) => {
     await getField(phone, 'Depth').fill(' 7,5 ');
     await openMoreOptions(phone);

@@ -1,5 +1,5 @@
 import { formatBearing, formatPosition, getCompassPoint } from './angle';
-import { formatDistance, formatRadius } from './length';
+import { formatDistance, formatRadius, keepUnitsWithValues } from './length';
 import { formatDuration } from './time';
 
 test.each([
@@ -40,4 +40,8 @@ test.each([
   [180_000_000, '2 d 2 h'],
 ])('formatDuration(%d) is %s', (durationMs, expected) => {
   expect(formatDuration(durationMs)).toBe(expected);
+});
+
+test('keepUnitsWithValues replaces only the space before a unit of length', () => {
+  expect(keepUnitsWithValues('81 ft in 2 min')).toBe('81\u00a0ft in 2 min');
 });

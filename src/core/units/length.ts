@@ -33,3 +33,8 @@ export function formatRadius(radiusM: number, units: UnitSystem): string {
   const rounded = Math.round(convertFromMetres(radiusM, units) / step) * step;
   return `${rounded} ${getLengthUnit(units)}`;
 }
+
+/** Joins each length in `text` to its unit with a no-break space, so that a line cannot split them. */
+export function keepUnitsWithValues(text: string): string {
+  return text.replace(/(\d) (m|ft|NM)\b/g, '$1\u00a0$2');
+}

@@ -8,14 +8,18 @@ import type { AlarmAction } from '@core/watch/watchEvent';
 import { useServices } from '@state/servicesContext';
 import { ActionButton } from '@ui/components/ActionButton';
 import { Icon } from '@ui/components/Icon';
-import { MAX_CONTENT_WIDTH, SPACING, TOUCH_TARGET } from '@ui/metrics';
+import { MAX_CONTENT_WIDTH, MAX_TEXT_SCALE, SPACING, TOUCH_TARGET } from '@ui/metrics';
 
 /** Replaces the Silence button at the same height, so that Acknowledge never moves. */
 function SilenceStatus({ remainingMs }: { remainingMs: number | null }) {
   return (
     <View style={styles.status}>
       <Icon name="volume-off" />
-      <Text variant="titleMedium" maxFontSizeMultiplier={1.5} style={styles.statusText}>
+      <Text
+        variant="titleMedium"
+        maxFontSizeMultiplier={MAX_TEXT_SCALE.prominent}
+        style={styles.statusText}
+      >
         {remainingMs === null
           ? 'Quiet unless the boat leaves again'
           : `Silenced for ${Math.ceil(remainingMs / 1000)} s`}

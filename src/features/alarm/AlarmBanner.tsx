@@ -4,8 +4,9 @@ import { Text } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import type { Alert } from '@core/alarms/alert';
+import { keepUnitsWithValues } from '@core/units/length';
 import { Icon } from '@ui/components/Icon';
-import { MAX_CONTENT_WIDTH, SPACING } from '@ui/metrics';
+import { MAX_CONTENT_WIDTH, MAX_TEXT_SCALE, SPACING } from '@ui/metrics';
 import { getToneColors, usePalette } from '@ui/theme';
 
 import { ALERT_APPEARANCES } from './alertAppearance';
@@ -36,14 +37,14 @@ export function AlarmBanner({ alert }: { alert: Alert }) {
           <Text
             role="heading"
             variant="headlineMedium"
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE.prominent}
             style={[styles.title, { color }]}
           >
             {alert.title}
           </Text>
         </View>
         <Text variant="bodyLarge" style={{ color }}>
-          {alert.body}
+          {keepUnitsWithValues(alert.body)}
         </Text>
       </View>
     </View>

@@ -12,6 +12,7 @@ import { WatchingBanner } from '../crew/WatchingBanner';
 import { AlarmPlot } from './AlarmPlot';
 import { AlarmReadings } from './AlarmReadings';
 import { ALERT_APPEARANCES } from './alertAppearance';
+import { isDragAlert } from './isDragAlert';
 import { SkipperActions } from './SkipperActions';
 
 interface AlarmDetailsProps {
@@ -20,8 +21,8 @@ interface AlarmDetailsProps {
   watch: WatchSnapshot | null;
 }
 
-function isLocalDragAlert({ source, kind }: SourcedAlert): boolean {
-  return source === 'watch' && (kind === 'drag' || kind === 'drag_warning');
+function isLocalDragAlert(alert: SourcedAlert): boolean {
+  return alert.source === 'watch' && isDragAlert(alert);
 }
 
 export function AlarmDetails({ topAlert, otherAlerts, watch }: AlarmDetailsProps) {

@@ -1,20 +1,13 @@
 import { useEffect, useEffectEvent } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import {
-  AccessibilityInfo,
-  BackHandler,
-  Keyboard,
-  Platform,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { AccessibilityInfo, BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import type { WatchSnapshot } from '@core/watch/watchSnapshot';
 import type { SourcedAlert } from '@state/alarms/outputService';
 import { useServices, useServiceState } from '@state/servicesContext';
 import { EmptyState } from '@ui/components/EmptyState';
+import { HintedScrollView } from '@ui/components/HintedScrollView';
 import { usePalette } from '@ui/theme';
 
 import { useDisplayedWatch } from '../watch/useDisplayedWatch';
@@ -76,7 +69,11 @@ function AlarmScreen({
         style={[styles.fill, isTapGuardActive && styles.guarded]}
       >
         {/* The key scrolls a new top alert's banner back into view. */}
-        <ScrollView key={topAlert.id} tabIndex={0} contentContainerStyle={styles.scrollContent}>
+        <HintedScrollView
+          key={topAlert.id}
+          style={styles.fill}
+          contentContainerStyle={styles.scrollContent}
+        >
           {isIdleTest ? (
             <EmptyState icon="bell-ring-outline" title={topAlert.title} message={topAlert.body} />
           ) : (
@@ -87,7 +84,7 @@ function AlarmScreen({
               </ErrorBoundary>
             </>
           )}
-        </ScrollView>
+        </HintedScrollView>
         <SafeAreaView
           edges={['bottom']}
           style={[

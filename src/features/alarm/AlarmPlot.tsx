@@ -21,6 +21,7 @@ export function AlarmPlot({ watch }: { watch: WatchSnapshot }) {
     boat: createWatchBoat(watch, getStaleTimeoutMs(useSettings())),
     track: fixes.filter((fix) => fix.t >= watch.nowMs - PLOT_DURATION_MS),
     nowMs: watch.nowMs,
+    marginM: watch.steadyMarginM ?? 0,
   };
   return (
     <View style={[styles.plot, { borderColor: palette.divider }]}>

@@ -11,8 +11,10 @@ import { formatDistance } from '@core/units/length';
 import { formatClockTime } from '@core/units/time';
 import type { WatchSnapshot } from '@core/watch/watchSnapshot';
 import { useSettings } from '@state/servicesContext';
-import { SPACING } from '@ui/metrics';
+import { MAX_TEXT_SCALE, SPACING } from '@ui/metrics';
 import { usePalette } from '@ui/theme';
+
+import { isDragAlert } from './isDragAlert';
 
 interface ReadingProps {
   label: string;
@@ -23,7 +25,10 @@ interface ReadingProps {
 function Reading({ label, value, isPrimary = false }: ReadingProps) {
   return (
     <View accessible>
-      <Text variant={isPrimary ? 'displaySmall' : 'titleMedium'} maxFontSizeMultiplier={1.5}>
+      <Text
+        variant={isPrimary ? 'displaySmall' : 'titleMedium'}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE.prominent}
+      >
         {value}
       </Text>
       <Text variant="bodySmall" style={{ color: usePalette().textMuted }}>
@@ -50,7 +55,10 @@ export function AlarmReadings({ alert, watch }: { alert: Alert; watch: WatchSnap
             label={isCurrent ? 'Distance' : 'Last known'}
             value={formatDistance(fix.distanceM, settings.units)}
           />
-          <Reading label="Drift" value={formatDrift(getBearingDeg(setup.anchor, fix))} />
+          <Reading
+            label={isDragAlert(alert) ? 'Drift' : 'From anchor'}
+            value={formatDrift(getBearingDeg(setup.anchor, fix))}
+          />
         </>
       )}
       {isCurrent && driftSpeedMPerS !== null && (

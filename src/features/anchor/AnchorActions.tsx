@@ -26,7 +26,6 @@ export function AnchorActions() {
         <>
           <ActionButton
             size="main"
-            icon="pencil-outline"
             label="Adjust"
             onPress={() => anchorDraft.startAdjustment()}
             style={styles.button}

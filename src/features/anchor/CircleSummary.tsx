@@ -6,9 +6,11 @@ import { formatScope, getHighWaterScope } from '@core/anchor/scopeWarning';
 import { getRollerScope, getSwingCircle } from '@core/anchor/swingCircle';
 import { formatRadius, type UnitSystem } from '@core/units/length';
 import { useSettings } from '@state/servicesContext';
+import { MAX_TEXT_SCALE } from '@ui/metrics';
 import { usePalette } from '@ui/theme';
 
-import { MAX_FIXED_TEXT_SCALE } from './formStyles';
+/** Keeps the radius on one line beside the button. */
+const MAX_RADIUS_TEXT_SCALE = 1.2;
 
 function formatDetailLines(values: SetupValues, units: UnitSystem): string[] {
   const { bufferM, limitM } = getSwingCircle(values);
@@ -28,14 +30,14 @@ export function CircleSummary({ values }: { values: SetupValues }) {
   const { units } = useSettings();
   return (
     <View aria-live="polite" style={styles.summary}>
-      <Text variant="titleLarge" maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}>
+      <Text variant="titleLarge" maxFontSizeMultiplier={MAX_RADIUS_TEXT_SCALE}>
         {formatRadius(getSwingCircle(values).radiusM, units)} radius
       </Text>
       {formatDetailLines(values, units).map((line) => (
         <Text
           key={line}
           variant="bodySmall"
-          maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE.pinned}
           style={{ color: palette.textMuted }}
         >
           {line}

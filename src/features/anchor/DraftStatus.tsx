@@ -2,9 +2,8 @@ import { Text } from 'react-native-paper';
 
 import type { WatchStatus } from '@core/watch/watchSelectors';
 import { useServices, useServiceState } from '@state/servicesContext';
+import { MAX_TEXT_SCALE } from '@ui/metrics';
 import { getToneColors, usePalette, type Tone } from '@ui/theme';
-
-import { MAX_FIXED_TEXT_SCALE } from './formStyles';
 
 const STATUS_LINES: Record<WatchStatus, { text: string; tone: Tone }> = {
   ended: { text: 'Not armed yet', tone: 'caution' },
@@ -22,7 +21,7 @@ export function DraftStatus() {
   return (
     <Text
       variant="labelMedium"
-      maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE.pinned}
       style={{ color: getToneColors(palette, tone).foreground }}
     >
       {text}

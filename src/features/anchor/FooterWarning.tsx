@@ -1,25 +1,24 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { Icon } from '@ui/components/Icon';
-import { SPACING } from '@ui/metrics';
+import { LiveRegion } from '@ui/components/LiveRegion';
+import { MAX_TEXT_SCALE, SPACING } from '@ui/metrics';
 import { usePalette } from '@ui/theme';
-
-import { MAX_FIXED_TEXT_SCALE } from './formStyles';
 
 export function FooterWarning({ message }: { message: string }) {
   const color = usePalette().caution;
   return (
-    <View role="alert" style={styles.warning}>
+    <LiveRegion role="alert" announcement={message} style={styles.warning}>
       <Icon name="alert-outline" size={20} color={color} />
       <Text
         variant="labelLarge"
-        maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE.pinned}
         style={[styles.message, { color }]}
       >
         {message}
       </Text>
-    </View>
+    </LiveRegion>
   );
 }
 

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import type { AnchorDraft } from '@core/anchor/anchorDraft';
-import type { AnchorForm } from '@core/anchor/anchorForm';
 import { formatRadius } from '@core/units/length';
 import { useServices, useSettings } from '@state/servicesContext';
 import { Icon } from '@ui/components/Icon';
@@ -12,19 +11,22 @@ import { ScrollIntoView } from '@ui/components/Sheet';
 import { SwitchRow } from '@ui/components/SwitchRow';
 import { usePalette } from '@ui/theme';
 
+import { BoatFields } from './BoatFields';
 import { formStyles } from './formStyles';
 import { DraftLengthField } from './LengthField';
 
-function OptionFields({ form }: { form: AnchorForm }) {
+interface MoreOptionsProps {
+  draft: AnchorDraft;
+  hasBoatFields: boolean;
+}
+
+function OptionFields({ draft: { form }, hasBoatFields }: MoreOptionsProps) {
   const { anchorDraft } = useServices();
   return (
     <>
       <ScrollIntoView>
         <View style={formStyles.group}>
-          <View style={formStyles.row}>
-            <DraftLengthField form={form} name="boatLengthM" style={formStyles.rowItem} />
-            <DraftLengthField form={form} name="bowHeightM" style={formStyles.rowItem} />
-          </View>
+          {hasBoatFields && <BoatFields form={form} />}
           <DraftLengthField form={form} name="tideRiseM" placeholder="No tide" />
         </View>
       </ScrollIntoView>
@@ -53,10 +55,11 @@ function OptionFields({ form }: { form: AnchorForm }) {
 }
 
 /** The fields that rarely change, collapsed by default. */
-export function MoreOptions({ draft }: { draft: AnchorDraft }) {
+export function MoreOptions({ draft, hasBoatFields }: MoreOptionsProps) {
   const palette = usePalette();
   const { units } = useSettings();
   const [isExpanded, setIsExpanded] = useState(false);
+  const boatLength = formatRadius(draft.values.boatLengthM, units);
   return (
     <>
       <TouchableRipple
@@ -68,13 +71,15 @@ export function MoreOptions({ draft }: { draft: AnchorDraft }) {
         <Row
           icon="tune-variant"
           title="More options"
-          description={`Boat (${formatRadius(draft.values.boatLengthM, units)}), tide, radius, buffer`}
+          description={
+            hasBoatFields ? `Boat (${boatLength}), tide, radius, buffer` : 'Tide, radius, buffer'
+          }
           trailing={
             <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color={palette.textMuted} />
           }
         />
       </TouchableRipple>
-      {isExpanded && <OptionFields form={draft.form} />}
+      {isExpanded && <OptionFields draft={draft} hasBoatFields={hasBoatFields} />}
     </>
   );
 }

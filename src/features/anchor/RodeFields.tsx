@@ -1,13 +1,12 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Text } from 'react-native-paper';
 
 import type { AnchorForm } from '@core/anchor/anchorForm';
 import { SCOPE_PRESETS, type ScopePreset } from '@core/anchor/anchorSetup';
 import { useServices } from '@state/servicesContext';
 import { ChoiceGroup, type Choice } from '@ui/components/ChoiceGroup';
 import { ScrollIntoView } from '@ui/components/Sheet';
-import { SPACING } from '@ui/metrics';
-import { usePalette } from '@ui/theme';
+import { FieldLabel } from '@ui/components/TextField';
+import { MAX_TEXT_SCALE, SPACING } from '@ui/metrics';
 
 import { formStyles } from './formStyles';
 import { DraftLengthField } from './LengthField';
@@ -22,20 +21,17 @@ const SCOPE_CHOICES: Choice<ScopePreset | null>[] = [
 /** Depth, and either a scope or a custom rode length. */
 export function RodeFields({ form }: { form: AnchorForm }) {
   const { anchorDraft } = useServices();
-  const palette = usePalette();
-  const { fontScale } = useWindowDimensions();
+  const labelScale = Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE.prominent);
   return (
     <View style={formStyles.group}>
       <View style={formStyles.row}>
         <DraftLengthField
           form={form}
           name="depthM"
-          style={{ flexGrow: 1, flexBasis: MIN_DEPTH_FIELD_WIDTH * fontScale }}
+          style={{ flexGrow: 1, flexBasis: MIN_DEPTH_FIELD_WIDTH * labelScale }}
         />
         <View style={styles.scope}>
-          <Text aria-hidden variant="labelLarge" style={{ color: palette.textMuted }}>
-            Scope
-          </Text>
+          <FieldLabel label="Scope" />
           <ChoiceGroup
             label="Scope"
             choices={SCOPE_CHOICES}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import type { AnchorDraft } from '@core/anchor/anchorDraft';
 import { createPlacementForm } from '@core/anchor/placement';
@@ -8,7 +9,10 @@ import { LinkRow } from '@ui/components/Row';
 import { Sheet } from '@ui/components/Sheet';
 
 import { ZonesRow } from '../zones/ZonesRow';
+import { BoatFields } from './BoatFields';
 import { DraftStatus } from './DraftStatus';
+import { formStyles } from './formStyles';
+import { Hint } from './Hint';
 import { MoreOptions } from './MoreOptions';
 import { RodeFields } from './RodeFields';
 import { SetupFooter } from './SetupFooter';
@@ -33,6 +37,7 @@ export function SetupSheet({ draft }: { draft: AnchorDraft }) {
   const { anchorDraft } = useServices();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const texts = SHEET_TEXTS[draft.kind];
+  const isFirstDrop = anchorDraft.isFirstDrop();
 
   function requestClose() {
     if (draft.kind === 'drop' || draft.isEdited) setIsConfirmingDiscard(true);
@@ -49,13 +54,19 @@ export function SetupSheet({ draft }: { draft: AnchorDraft }) {
         footer={<SetupFooter draft={draft} />}
       >
         <RodeFields form={draft.form} />
+        {isFirstDrop && (
+          <View style={formStyles.group}>
+            <BoatFields form={draft.form} />
+            <Hint>Typical figures. Enter your boat’s, just once.</Hint>
+          </View>
+        )}
         <LinkRow
           icon="map-marker-distance"
           title={texts.placementTitle}
-          description="Bearing, track or coordinates"
+          description="Drag the pin, or place it exactly"
           onPress={() => anchorDraft.setPlacement(createPlacementForm(draft))}
         />
-        <MoreOptions draft={draft} />
+        <MoreOptions draft={draft} hasBoatFields={!isFirstDrop} />
         {draft.anchor && <ZonesRow zones={draft.values} />}
       </Sheet>
       {isConfirmingDiscard && (

@@ -4,6 +4,7 @@ import { Text } from 'react-native-paper';
 import { getAdjacentFix } from '@core/anchor/approachTrack';
 import { formatClockTime } from '@core/units/time';
 import { useServices, useServiceState } from '@state/servicesContext';
+import { LiveRegion } from '@ui/components/LiveRegion';
 import { RoundButton } from '@ui/components/RoundButton';
 import { SPACING } from '@ui/metrics';
 
@@ -20,6 +21,9 @@ export function TrackFields({ placement: { trackFix }, onChange }: PlacementFiel
       </Hint>
     );
   }
+  const selectionText = trackFix
+    ? `Where the boat was at ${formatClockTime(trackFix.t)}`
+    : 'Tap the track where the anchor went down';
   return (
     <View style={styles.stepper}>
       <RoundButton
@@ -27,11 +31,11 @@ export function TrackFields({ placement: { trackFix }, onChange }: PlacementFiel
         label="Earlier point"
         onPress={() => onChange({ trackFix: getAdjacentFix(track, trackFix, -1) })}
       />
-      <Text aria-live="polite" variant="bodyLarge" style={styles.selection}>
-        {trackFix
-          ? `Where the boat was at ${formatClockTime(trackFix.t)}`
-          : 'Tap the track where the anchor went down'}
-      </Text>
+      <LiveRegion announcement={selectionText} style={styles.selection}>
+        <Text variant="bodyLarge" style={styles.selectionText}>
+          {selectionText}
+        </Text>
+      </LiveRegion>
       <RoundButton
         icon="chevron-right"
         label="Later point"
@@ -43,5 +47,6 @@ export function TrackFields({ placement: { trackFix }, onChange }: PlacementFiel
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  selection: { flex: 1, textAlign: 'center' },
+  selection: { flex: 1 },
+  selectionText: { textAlign: 'center' },
 });

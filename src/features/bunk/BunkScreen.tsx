@@ -8,16 +8,20 @@ import { formatDistance } from '@core/units/length';
 import { DistanceFigure } from '@features/watch/DistanceFigure';
 import { useSettings } from '@state/servicesContext';
 import { Icon } from '@ui/components/Icon';
+import { LiveRegion } from '@ui/components/LiveRegion';
 import { RoundButton } from '@ui/components/RoundButton';
-import { SPACING } from '@ui/metrics';
+import { MAX_TEXT_SCALE, SPACING } from '@ui/metrics';
 import { THEMES } from '@ui/theme';
 
 import { useBunkSummary } from './useBunkSummary';
 
 const { palette } = THEMES.night;
-/** Font size as a share of the window's shorter side. Longer readings take the smaller one. */
-const FIGURE_SIZE_RATIOS = { short: 0.5, long: 0.29 };
-const MAX_SHORT_DISTANCE_LENGTH = '99 m'.length;
+
+/** The font size, as a share of the available width, at which `distance` fits on one line. */
+function getFontSizeRatio(distance: string | null): number {
+  const digitCount = Math.max(2, distance?.indexOf(' ') ?? 0);
+  return 1.5 / (digitCount + 1);
+}
 
 /** For the phone that stays lit all night: dim while all is well, brighter when it is not. */
 export function BunkScreen() {
@@ -26,8 +30,7 @@ export function BunkScreen() {
   const { width, height } = useWindowDimensions();
   const { headline, word, icon, tone, warning, currentFix } = useBunkSummary();
   const distance = currentFix && formatDistance(currentFix.distanceM, settings.units);
-  const isLong = distance !== null && distance.length > MAX_SHORT_DISTANCE_LENGTH;
-  const fontSize = Math.min(width, height) * FIGURE_SIZE_RATIOS[isLong ? 'long' : 'short'];
+  const fontSize = Math.min(width, height) * getFontSizeRatio(distance);
   const color = tone === 'safe' ? palette.outline : palette.alarm;
 
   return (
@@ -47,18 +50,18 @@ export function BunkScreen() {
             <Text
               variant="titleLarge"
               numberOfLines={1}
-              maxFontSizeMultiplier={1.5}
+              maxFontSizeMultiplier={MAX_TEXT_SCALE.prominent}
               style={styles.caption}
             >
               {headline}
             </Text>
           )}
-          <View accessible role="status" aria-live="polite" style={styles.status}>
+          <LiveRegion accessible role="status" announcement={word} style={styles.status}>
             <Icon name={icon} size={40} color={color} />
             <Text variant="displayMedium" maxFontSizeMultiplier={1.2} style={{ color }}>
               {word}
             </Text>
-          </View>
+          </LiveRegion>
           <DistanceFigure
             testID="bunk-distance"
             distance={distance}
@@ -66,7 +69,11 @@ export function BunkScreen() {
             color={color}
           />
           {warning && (
-            <Text variant="titleLarge" maxFontSizeMultiplier={1.5} style={styles.caption}>
+            <Text
+              variant="titleLarge"
+              maxFontSizeMultiplier={MAX_TEXT_SCALE.prominent}
+              style={styles.caption}
+            >
               {warning}
             </Text>
           )}

@@ -2,6 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { ActionButton } from '@ui/components/ActionButton';
+import { LiveRegion } from '@ui/components/LiveRegion';
 import { RoundButton } from '@ui/components/RoundButton';
 import { RADIUS, SPACING } from '@ui/metrics';
 import { usePalette } from '@ui/theme';
@@ -27,14 +28,16 @@ export function OfferCard({ title, detail, acceptLabel, onAccept, onDecline }: O
       aria-label={title}
       style={[styles.card, { backgroundColor: palette.surface, borderColor: palette.divider }]}
     >
-      <View accessible style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-        <Text aria-live="polite" variant="titleSmall">
-          {title}
-        </Text>
+      <LiveRegion
+        accessible
+        announcement={title}
+        style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}
+      >
+        <Text variant="titleSmall">{title}</Text>
         <Text variant="bodySmall" style={{ color: palette.textMuted }}>
           {detail}
         </Text>
-      </View>
+      </LiveRegion>
       <View style={styles.buttons}>
         <ActionButton variant="text" label={acceptLabel} onPress={onAccept} style={styles.accept} />
         <RoundButton isPlain icon="close" label="No thanks" onPress={onDecline} />

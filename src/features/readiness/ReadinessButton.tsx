@@ -7,6 +7,7 @@ export function ReadinessButton() {
     <RoundButton
       icon="clipboard-check-outline"
       label="Ready for the night?"
+      caption="Ready?"
       onPress={() => router.navigate('/readiness')}
     />
   );

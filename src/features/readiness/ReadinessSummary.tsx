@@ -5,6 +5,7 @@ import {
   isArmingBlocked,
   type ReadinessLine,
 } from '@core/readiness/readinessLines';
+import { LiveRegion } from '@ui/components/LiveRegion';
 
 function describeReadiness(lines: ReadinessLine[]): string {
   if (isArmingBlocked(lines)) {
@@ -19,9 +20,10 @@ function describeReadiness(lines: ReadinessLine[]): string {
 }
 
 export function ReadinessSummary({ lines }: { lines: ReadinessLine[] }) {
+  const summary = describeReadiness(lines);
   return (
-    <Text aria-live="polite" variant="bodyLarge">
-      {describeReadiness(lines)}
-    </Text>
+    <LiveRegion announcement={summary}>
+      <Text variant="bodyLarge">{summary}</Text>
+    </LiveRegion>
   );
 }

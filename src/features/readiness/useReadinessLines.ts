@@ -1,7 +1,8 @@
 import { createReadinessLines, type ReadinessLine } from '@core/readiness/readinessLines';
-import { useServices, useServiceState, useSettings } from '@state/servicesContext';
+import { useServices, useServiceState } from '@state/servicesContext';
 
 import { useFollowedBoatName } from '../crew/followHooks';
+import { useEffectiveSettings } from '../watch/useEffectiveSettings';
 
 /** Null until the device checks have been read. */
 export function useReadinessLines(): ReadinessLine[] | null {
@@ -10,7 +11,7 @@ export function useReadinessLines(): ReadinessLine[] | null {
   const accuracyM = useServiceState(position.store, ({ fix }) => fix?.accuracyM ?? null);
   const isGpsJumpy = useServiceState(readiness.steadyGps.store, (state) => state.isGpsJumpy);
   const battery = useServiceState(inputs.store, (state) => state.battery);
-  const settings = useSettings();
+  const settings = useEffectiveSettings();
   const isCrewPhone = useFollowedBoatName() !== null;
   if (!results) return null;
 

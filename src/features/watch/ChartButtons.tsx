@@ -59,6 +59,7 @@ export function ChartButtons({
             isPlain={!isSatellite}
             icon="earth"
             label="Satellite view"
+            caption="Satellite"
             isOn={isSatellite}
             onPress={toggleMapView}
           />
@@ -67,6 +68,7 @@ export function ChartButtons({
           isPlain={!showHeatmap}
           icon="hexagon-multiple-outline"
           label="Heatmap"
+          caption="Heatmap"
           isOn={showHeatmap}
           onPress={onToggleHeatmap}
         />

@@ -18,13 +18,14 @@ interface DistanceFigureProps {
 /** The distance from the anchor in large figures. It is too large to need the system's text scale. */
 export function DistanceFigure({ distance, fontSize, color, testID }: DistanceFigureProps) {
   const [value, unit] = distance?.split(' ') ?? [NO_READING];
+  const lineHeight = Math.ceil(fontSize * LINE_HEIGHT_RATIO);
   return (
     <Text
       testID={testID}
       role="img"
       aria-label={`Distance from anchor: ${distance ?? 'unknown'}`}
       allowFontScaling={false}
-      style={[styles.figure, { color, fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }]}
+      style={[styles.figure, { color, fontSize, lineHeight, height: lineHeight }]}
     >
       {value}
       {unit && <Text style={{ fontSize: fontSize * UNIT_SIZE_RATIO }}> {unit}</Text>}

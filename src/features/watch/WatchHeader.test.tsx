@@ -102,3 +102,13 @@ test('an unconfirmed fix past the limit shows no motion word', async () => {
   expect(screen.getByText('Armed')).toBeVisible();
   expect(screen.getByText('Limit 25 m')).toBeVisible();
 });
+
+test('an armed header is a caution while the drag alert is off', async () => {
+  const app = await startArmedApp();
+  app.services.settings.update({ alertDrag: false });
+  await app.sendFix(12);
+  await renderHeader(app);
+  expect(screen.getByTestId('watch-header')).toHaveStyle({
+    backgroundColor: PALETTES.day.cautionContainer,
+  });
+});

@@ -3,19 +3,19 @@ import { Text } from 'react-native-paper';
 
 import { getEffectiveLimitM } from '@core/anchor/swingCircle';
 import type { Palette } from '@core/theme/palette';
-import { formatDistance } from '@core/units/length';
-import { useSettings } from '@state/servicesContext';
+import { formatDistance, keepUnitsWithValues } from '@core/units/length';
 import { Icon } from '@ui/components/Icon';
-import { RADIUS, SPACING } from '@ui/metrics';
+import { LiveRegion } from '@ui/components/LiveRegion';
+import { MAX_TEXT_SCALE, RADIUS, SPACING } from '@ui/metrics';
 import { getToneColors, usePalette, type Tone } from '@ui/theme';
 
 import { DistanceFigure } from './DistanceFigure';
 import { useDisplayedWatch } from './useDisplayedWatch';
+import { useEffectiveSettings } from './useEffectiveSettings';
 import { WatchReadings } from './WatchReadings';
 import { summarizeWatch } from './watchSummary';
 
 const COMPACT_WINDOW_HEIGHT = 700;
-const MAX_FONT_SCALE = 1.5;
 
 function getCardColors(palette: Palette, tone: Tone) {
   if (tone === 'alarm') {
@@ -43,7 +43,7 @@ function LimitGauge({ fraction, color }: { fraction: number; color: string }) {
 /** The card at the top of the chart. */
 export function WatchHeader() {
   const watch = useDisplayedWatch();
-  const settings = useSettings();
+  const settings = useEffectiveSettings();
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const { word, icon, tone, detail, currentFix } = summarizeWatch(watch, settings);
   const palette = usePalette();
@@ -53,26 +53,26 @@ export function WatchHeader() {
   return (
     <View
       testID="watch-header"
-      style={[styles.card, { backgroundColor: colors.background, borderColor: palette.divider }]}
+      style={[styles.card, { backgroundColor: colors.background, borderColor: palette.outline }]}
     >
       <View style={styles.mainRow}>
         <View style={styles.state}>
-          <View accessible role="status" aria-live="polite" style={styles.status}>
+          <LiveRegion accessible role="status" announcement={word} style={styles.status}>
             <Icon name={icon} size={22} color={colors.status} />
             <Text
               variant="titleLarge"
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_TEXT_SCALE.pinned}
               style={{ color: colors.status }}
             >
               {word}
             </Text>
-          </View>
+          </LiveRegion>
           <Text
             variant="bodyMedium"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE.pinned}
             style={{ color: colors.muted }}
           >
-            {detail}
+            {keepUnitsWithValues(detail)}
           </Text>
         </View>
         {watch && (
@@ -99,7 +99,7 @@ const styles = StyleSheet.create({
   card: {
     gap: 6,
     borderRadius: RADIUS.card,
-    borderWidth: 1,
+    borderWidth: StyleSheet.hairlineWidth,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },

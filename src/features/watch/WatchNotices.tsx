@@ -1,21 +1,20 @@
 import { useRouter } from 'expo-router';
 import { memo } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable } from 'react-native';
 
-import { useServices, useServiceState, useSettings } from '@state/servicesContext';
+import { useServices, useServiceState } from '@state/servicesContext';
 import { Notice } from '@ui/components/Notice';
-import { PRESSED_OPACITY, RADIUS } from '@ui/metrics';
-import { usePalette } from '@ui/theme';
+import { PRESSED_OPACITY } from '@ui/metrics';
 
 import { DetectionOffer } from '../detection/DetectionOffer';
 import { describeDisabledAlerts, describeStorageFault } from './standingNotices';
+import { useEffectiveSettings } from './useEffectiveSettings';
 
 /** Disabled alerts, storage faults and offers. Each kind takes one notice at most. */
 export const WatchNotices = memo(function WatchNotices() {
   const router = useRouter();
-  const disabledAlerts = describeDisabledAlerts(useSettings());
+  const disabledAlerts = describeDisabledAlerts(useEffectiveSettings());
   const storageFault = useServiceState(useServices().storageHealth, describeStorageFault);
-  const borderStyle = [styles.border, { borderColor: usePalette().outline }];
   return (
     <>
       {disabledAlerts && (
@@ -23,21 +22,13 @@ export const WatchNotices = memo(function WatchNotices() {
           role="link"
           accessibilityHint="Opens Settings"
           onPress={() => router.navigate('/settings')}
-          style={({ pressed }) => [borderStyle, pressed && { opacity: PRESSED_OPACITY }]}
+          style={({ pressed }) => pressed && { opacity: PRESSED_OPACITY }}
         >
           <Notice icon="bell-off-outline" message={disabledAlerts} />
         </Pressable>
       )}
-      {storageFault && (
-        <View style={borderStyle}>
-          <Notice icon="content-save-alert-outline" message={storageFault} />
-        </View>
-      )}
+      {storageFault && <Notice icon="content-save-alert-outline" message={storageFault} />}
       <DetectionOffer />
     </>
   );
-});
-
-const styles = StyleSheet.create({
-  border: { borderRadius: RADIUS.control, borderWidth: StyleSheet.hairlineWidth },
 });

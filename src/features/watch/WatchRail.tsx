@@ -33,6 +33,7 @@ export function WatchRail({ children, ...chartButtonsProps }: WatchRailProps) {
         <RoundButton
           icon="layers-outline"
           label="Chart tools"
+          caption="Chart"
           isOn={isExpanded}
           onPress={() => setIsExpanded(!isExpanded)}
         />
@@ -40,7 +41,12 @@ export function WatchRail({ children, ...chartButtonsProps }: WatchRailProps) {
         <ChartButtons direction="column" {...chartButtonsProps} />
       )}
       {hasWatch && (
-        <RoundButton icon="weather-night" label="Bunk view" onPress={() => router.push('/bunk')} />
+        <RoundButton
+          icon="weather-night"
+          label="Bunk view"
+          caption="Bunk"
+          onPress={() => router.push('/bunk')}
+        />
       )}
       {children}
       {isCompact && isExpanded && (

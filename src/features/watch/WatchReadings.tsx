@@ -9,11 +9,9 @@ import { formatDuration } from '@core/units/time';
 import type { WatchSnapshot } from '@core/watch/watchSnapshot';
 import type { WatchFix } from '@core/watch/watchState';
 import { useServices, useServiceState, useSettings } from '@state/servicesContext';
-import { SPACING } from '@ui/metrics';
+import { MAX_TEXT_SCALE, SPACING } from '@ui/metrics';
 
 import { NO_READING } from './watchSummary';
-
-const MAX_FONT_SCALE = 1.5;
 
 interface ReadingColors {
   labelColor: string;
@@ -35,14 +33,14 @@ const Reading = memo(function Reading({ label, value, labelColor, valueColor }: 
     <View accessible role="group" aria-label={`${label}: ${value ?? 'unknown'}`}>
       <Text
         variant="bodySmall"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE.pinned}
         style={{ color: labelColor }}
       >
         {label}
       </Text>
       <Text
         variant="titleSmall"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE.pinned}
         style={[styles.value, { color: valueColor }]}
       >
         {value ?? NO_READING}
@@ -86,7 +84,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: SPACING.md,
+    columnGap: SPACING.xs,
   },
   value: { fontSize: 16 },
 });

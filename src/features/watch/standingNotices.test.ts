@@ -33,3 +33,8 @@ test('unreadable data asks for a check of anchor and settings', () => {
     'Check your anchor and settings',
   );
 });
+
+test('a damaged session needs no notice on the chart', () => {
+  const unreadableKeys = ['history/1800000000000/session-1/summary'];
+  expect(describeStorageFault({ hasFailedWrites: false, unreadableKeys })).toBeNull();
+});

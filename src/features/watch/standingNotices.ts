@@ -1,4 +1,5 @@
 import type { Settings } from '@core/settings/settings';
+import { hasUnreadableAppData } from '@state/readiness/unreadableData';
 
 const ALERT_NAMES = [
   ['alertDrag', 'drag'],
@@ -25,7 +26,6 @@ export function describeStorageFault(health: {
   unreadableKeys: string[];
 }): string | null {
   if (health.hasFailedWrites) return 'Can’t save. Free up space on this phone. Alarms still work.';
-  if (health.unreadableKeys.length > 0)
-    return 'Some saved data couldn’t be read. Check your anchor and settings.';
-  return null;
+  if (!hasUnreadableAppData(health.unreadableKeys)) return null;
+  return 'Some saved data couldn’t be read. Check your anchor and settings.';
 }

@@ -34,7 +34,7 @@ const MOTION_WORDS: Record<Motion, string> = {
   moving: 'Moving',
 };
 
-const ARMED_AND_MOVING: StatusPresentation = {
+const ARMED_WITH_CAUTION: StatusPresentation = {
   word: 'Armed',
   icon: 'shield-alert',
   tone: 'caution',
@@ -67,7 +67,7 @@ function describeLimit(watch: WatchSnapshot, fix: WatchFix, units: UnitSystem): 
 }
 
 function describeLastFix({ fix }: WatchSnapshot, units: UnitSystem): string {
-  return fix ? `Last seen at ${formatDistance(fix.distanceM, units)}` : 'No good fix yet';
+  return fix ? `Last seen at ${formatDistance(fix.distanceM, units)}` : 'Waiting for a good fix';
 }
 
 /** The words that the Watch header and the bunk view share. */
@@ -77,7 +77,8 @@ export function summarizeWatch(watch: WatchSnapshot | null, settings: Settings):
   const detail = currentFix
     ? describeLimit(watch, currentFix, settings.units)
     : describeLastFix(watch, settings.units);
-  const isArmedAndMoving = watch.status === 'armed' && watch.motion === 'moving';
-  const presentation = isArmedAndMoving ? ARMED_AND_MOVING : STATUS_PRESENTATIONS[watch.status];
+  const needsCaution =
+    watch.status === 'armed' && (watch.motion === 'moving' || !settings.alertDrag);
+  const presentation = needsCaution ? ARMED_WITH_CAUTION : STATUS_PRESENTATIONS[watch.status];
   return { ...presentation, detail, currentFix };
 }

@@ -5,6 +5,7 @@ import { listPermissions, type Permission, type PermissionId } from '@core/readi
 import { useServices, useServiceState } from '@state/servicesContext';
 import { ActionButton } from '@ui/components/ActionButton';
 import { Section } from '@ui/components/Section';
+import { MAX_TEXT_SCALE } from '@ui/metrics';
 
 import { PermissionRow } from './PermissionRow';
 import { PERMISSION_TEXTS } from './permissionTexts';
@@ -43,7 +44,11 @@ export function PermissionsStep({ onFinish }: { onFinish: () => void }) {
 
   return (
     <WelcomePage footer={footer}>
-      <Text role="heading" variant="headlineMedium" maxFontSizeMultiplier={1.5}>
+      <Text
+        role="heading"
+        variant="headlineMedium"
+        maxFontSizeMultiplier={MAX_TEXT_SCALE.prominent}
+      >
         Before you anchor
       </Text>
       <Section>

@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { HintedScrollView } from '@ui/components/HintedScrollView';
 import { SPACING } from '@ui/metrics';
 import { usePalette } from '@ui/theme';
 
 export function WelcomePage({ footer, children }: { footer: ReactNode; children: ReactNode }) {
   return (
     <SafeAreaView style={[styles.page, { backgroundColor: usePalette().background }]}>
-      <ScrollView tabIndex={0} contentContainerStyle={[styles.column, styles.content]}>
+      <HintedScrollView style={styles.page} contentContainerStyle={[styles.column, styles.content]}>
         {children}
-      </ScrollView>
+      </HintedScrollView>
       <View style={[styles.column, styles.footer]}>{footer}</View>
     </SafeAreaView>
   );

@@ -8,12 +8,11 @@ import { useServices, useServiceState } from '@state/servicesContext';
 import { ActionButton } from '@ui/components/ActionButton';
 import { ConfirmDialog } from '@ui/components/ConfirmDialog';
 import { Sheet } from '@ui/components/Sheet';
-import { SPACING } from '@ui/metrics';
+import { MAX_TEXT_SCALE, SPACING } from '@ui/metrics';
 import { usePalette } from '@ui/theme';
 
 import { DraftStatus } from '../anchor/DraftStatus';
 import { FooterWarning } from '../anchor/FooterWarning';
-import { MAX_FIXED_TEXT_SCALE } from '../anchor/formStyles';
 import { RemoveVertexButton } from './RemoveVertexButton';
 import { SectorFields } from './SectorFields';
 
@@ -36,7 +35,7 @@ function EditMessage({ hint, error }: { hint: string; error: string | null }) {
   return (
     <View style={styles.message}>
       {error === null ? (
-        <Text variant="bodyMedium" maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE} style={{ color }}>
+        <Text variant="bodyMedium" maxFontSizeMultiplier={MAX_TEXT_SCALE.pinned} style={{ color }}>
           {hint}
         </Text>
       ) : (

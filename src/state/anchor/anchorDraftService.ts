@@ -85,6 +85,11 @@ export class AnchorDraftService {
     this.openDrop(createDropDraft(values, fix && { ...fix, ageMs }, wallMs));
   }
 
+  /** Whether the open drop starts from default lengths, which the user has never confirmed. */
+  isFirstDrop(): boolean {
+    return this.store.getState().draft?.kind === 'drop' && this.rememberedLengths === null;
+  }
+
   startAdjustment(): void {
     const { state } = this.services.watch.store.getState();
     if (state) this.setDraft(createAdjustmentDraft(state.setup, this.getWallMs()));
