@@ -3,7 +3,7 @@ import { ExpoRoot } from 'expo-router';
 import type { Services } from '@state/services';
 import { ServicesContext } from '@state/servicesContext';
 
-const routeContext = require.context('../../../app');
+import { routeContext } from './routeContext';
 
 export function AppRoot({ services }: { services: Services }) {
   return (
