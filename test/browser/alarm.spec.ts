@@ -1,20 +1,8 @@
-import { expect, test, type PhoneDriver } from './support/phoneDriver';
+import { dragBoat, setBatteryLevel } from './support/boatScenarios';
+import { getAlarm } from './support/crewActions';
+import { expect, test } from './support/phoneDriver';
+import { openThrowingScreen } from './support/shellActions';
 import { armWatch, getWatchState, holdButton } from './support/watchActions';
-
-function getAlarm(phone: PhoneDriver, name?: string) {
-  return phone.page.getByRole('alertdialog', { name });
-}
-
-/** Leaves the boat 31 m east of the anchor, outside the 25 m limit. */
-async function dragBoat(phone: PhoneDriver) {
-  await phone.moveBoat(30, { bearingDeg: 90 });
-  await phone.moveBoat(31, { bearingDeg: 90 });
-}
-
-async function setBatteryLevel(phone: PhoneDriver, pct: number) {
-  await phone.setConditions({ battery: { pct, isCharging: false } });
-  await phone.advanceTime(6);
-}
 
 test.beforeEach(async ({ phone }) => {
   await phone.openApp();
@@ -155,13 +143,7 @@ test('Silence and Acknowledge need no scrolling at 320×568', async ({ phone, pa
 });
 
 test.describe('after a screen throws', () => {
-  test.beforeEach(async ({ phone, page }) => {
-    await page.evaluate(() => {
-      window.ridingLight.services.testAlarm.preview = undefined;
-    });
-    await phone.openTab('Settings');
-    await expect(page.getByText('This screen could not be shown')).toBeVisible();
-  });
+  test.beforeEach(({ phone }) => openThrowingScreen(phone));
 
   test('the other tabs still work', async ({ phone }) => {
     await phone.openTab('Watch');

@@ -1,15 +1,5 @@
 import { expect, test } from './support/phoneDriver';
-
-const FIRST_START = {
-  settings: { hasCompletedWelcome: false },
-  checks: {
-    location: false,
-    preciseLocation: false,
-    backgroundLocation: false,
-    notifications: false,
-    batteryExemption: false,
-  },
-};
+import { FIRST_START } from './support/shellActions';
 
 test('the first start shows the seamanship caveat', async ({ phone, page }) => {
   await phone.openApp(FIRST_START);

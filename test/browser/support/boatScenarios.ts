@@ -58,3 +58,14 @@ export async function swingAroundMisplacedPin(phone: PhoneDriver) {
   await armWatch(phone, { radius: null });
   await playMotion(phone, 60 * 60, (second) => ({ distanceM: 25, bearingDeg: second / 18 - 100 }));
 }
+
+/** Leaves the boat 31 m east of the anchor, outside the 25 m limit. */
+export async function dragBoat(phone: PhoneDriver) {
+  await phone.moveBoat(30, { bearingDeg: 90 });
+  await phone.moveBoat(31, { bearingDeg: 90 });
+}
+
+export async function setBatteryLevel(phone: PhoneDriver, pct: number) {
+  await phone.setConditions({ battery: { pct, isCharging: false } });
+  await phone.advanceTime(6);
+}

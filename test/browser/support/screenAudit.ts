@@ -9,6 +9,9 @@ import { setTextScale } from './textScale';
 
 const THEMES = ['night', 'dark', 'day'];
 
+/** React Native's headings have no levels. */
+const INAPPLICABLE_AXE_RULES = ['page-has-heading-one'];
+
 const LAYOUTS = [
   { name: 'tablet', width: 820, height: 1180, textScale: 1 },
   { name: 'small', width: 320, height: 568, textScale: 1 },
@@ -43,7 +46,10 @@ async function applyTheme(page: Page, theme: string) {
 
 async function findAxeViolations(page: Page): Promise<string[]> {
   // Legacy mode runs in the page itself. The default opens a second page for cross-origin frames.
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .disableRules(INAPPLICABLE_AXE_RULES)
+    .analyze();
   return violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
   );
