@@ -27,9 +27,10 @@ const NOT_FOUND_PAGE: PageContent = {
 
 const UNAVAILABLE_PAGE: PageContent = {
   title: 'Not available',
+  isOutage: true,
   main: renderMessage(
     'Not available just now',
-    'The boat’s position can’t be shown at the moment. This page keeps trying.',
+    'The fault is with our server, and says nothing about the boat. This page keeps trying.',
   ),
 };
 

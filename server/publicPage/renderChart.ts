@@ -20,14 +20,14 @@ const FIT_INSETS = { top: 12, right: 16, bottom: 28, left: 16 };
 const TILE_OVERLAP = 1;
 
 function createScene({ snapshot, state, isPositionCurrent }: PublicSummary): ChartScene {
-  const { setup, fix, nowMs } = snapshot;
+  const { setup, fix, nowMs, steadyMarginM } = snapshot;
   const boat = fix && {
     position: fix,
     accuracyM: fix.accuracyM,
     isStale: !isPositionCurrent,
     isInAlarm: state === 'alarm',
   };
-  return { setup, boat, nowMs, track: [] };
+  return { setup, boat, nowMs, track: [], marginM: steadyMarginM ?? 0 };
 }
 
 function fitViewport(scene: ChartScene): Viewport {

@@ -7,6 +7,8 @@ export interface PageContent {
   main: Markup;
   /** The source of the refresh script. A page without it never updates. */
   script?: string;
+  /** Marks the page for a server error, on which the script shows no offline notice. */
+  isOutage?: boolean;
 }
 
 export function renderMessage(heading: string, message: string): Markup {
@@ -26,7 +28,8 @@ function renderRefresh(script: string): Markup {
   `;
 }
 
-export function renderDocument({ title, main, script }: PageContent, assetPath: string): Markup {
+export function renderDocument(content: PageContent, assetPath: string): Markup {
+  const { title, main, script, isOutage = false } = content;
   return html`<!doctype html>
     <html lang="en-GB">
       <head>
@@ -39,13 +42,13 @@ export function renderDocument({ title, main, script }: PageContent, assetPath: 
         <link rel="stylesheet" href="${assetPath}/page.css" />
         ${script && renderRefresh(script)}
       </head>
-      <body>
+      <body data-outage="${String(isOutage)}">
         <header>
           <img src="${assetPath}/mark.svg" alt="" width="36" height="36" />
           <p><b>Riding Light</b> Anchor watch</p>
         </header>
         <p id="offline-notice" role="alert" hidden>
-          This page can’t update. You may be offline. It keeps trying.
+          This page can’t update just now. It keeps trying.
         </p>
         <p id="announcement" role="status"></p>
         ${main}

@@ -1,4 +1,4 @@
-import { getSwingCircle } from '@core/anchor/swingCircle';
+import { getEffectiveLimitM } from '@core/anchor/swingCircle';
 import { getBearingDeg } from '@core/geo/geodesy';
 import type { PublicState, PublicSummary } from '@core/share/publicSummary';
 import { formatBearing } from '@core/units/angle';
@@ -45,11 +45,11 @@ function getCurrentFix({ snapshot, isPositionCurrent }: PublicSummary): WatchFix
 }
 
 function describeDetail({ snapshot, isPositionCurrent }: PublicSummary, units: UnitSystem): string {
-  const { fix, setup } = snapshot;
+  const { fix } = snapshot;
   if (!fix) return 'No position';
   if (!isPositionCurrent)
     return `Last seen ${formatDistance(fix.distanceM, units)} from the anchor`;
-  return `Limit ${formatRadius(getSwingCircle(setup).limitM, units)}`;
+  return `Limit ${formatRadius(getEffectiveLimitM(snapshot), units)}`;
 }
 
 function renderDistance(summary: PublicSummary, units: UnitSystem): Markup | null {

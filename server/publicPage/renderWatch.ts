@@ -1,8 +1,8 @@
-import type { AnchorSetup } from '@core/anchor/anchorSetup';
-import { getSwingCircle } from '@core/anchor/swingCircle';
+import { getEffectiveLimitM, getSwingCircle } from '@core/anchor/swingCircle';
 import { createPublicSummary, getExpiryAgeMs } from '@core/share/publicSummary';
 import { formatPosition } from '@core/units/angle';
 import { formatRadius, type UnitSystem } from '@core/units/length';
+import type { WatchSnapshot } from '@core/watch/watchSnapshot';
 import type { LiveStatus } from '@core/wire/live';
 
 import { html, type Markup } from './markup';
@@ -28,14 +28,18 @@ function renderUnitsLink(units: UnitSystem): Markup {
     : html`<a class="button" href="?units=metric">Show in metres</a>`;
 }
 
-function renderAnchorCard(setup: AnchorSetup, units: UnitSystem): Markup {
-  const { radiusM, limitM } = getSwingCircle(setup);
+/** The limit is a region of its own, so a changing margin keeps a selection of the position. */
+function renderAnchorCard(snapshot: WatchSnapshot, units: UnitSystem): Markup {
+  const { setup, steadyMarginM } = snapshot;
+  const limitLabel = steadyMarginM ? 'Limit with Steady GPS' : 'Alarm limit';
   return html`
-    <section data-region="anchor" class="card anchor" aria-label="Anchor">
-      <dl>
+    <section class="card anchor" aria-label="Anchor">
+      <dl data-region="position" class="position">
         ${renderReading('Anchor position', formatPosition(setup.anchor))}
-        ${renderReading('Swing radius', formatRadius(radiusM, units))}
-        ${renderReading('Alarm limit', formatRadius(limitM, units))}
+      </dl>
+      <dl data-region="circle" class="circle">
+        ${renderReading('Swing radius', formatRadius(getSwingCircle(setup).radiusM, units))}
+        ${renderReading(limitLabel, formatRadius(getEffectiveLimitM(snapshot), units))}
       </dl>
       ${renderUnitsLink(units)}
     </section>
@@ -67,7 +71,7 @@ export function renderWatch(watch: SharedWatch, { units, mapboxToken }: ViewOpti
         </div>
         ${mapboxToken && renderImageryCredits()}
       </figure>
-      ${renderAnchorCard(summary.snapshot.setup, units)}
+      ${renderAnchorCard(summary.snapshot, units)}
       ${summary.isPositionCurrent && renderExpiredRegions(status, ageMs, units)}
     </main>
   `;

@@ -42,6 +42,16 @@ it('draws the sector and the keep-out areas', async () => {
   expect(await fetchHtml(link.url)).toMatch(/id="chart-sector".*id="chart-keep-out-0"/s);
 });
 
+it('adds the margin of Steady GPS to the limit', async () => {
+  const { link } = await createSharedWatch(server, { status: { steadyMarginM: 8 } });
+  expect(await fetchMainText(link.url)).toMatch(/Armed Limit 33 m.*Limit with Steady GPS 33 m/);
+});
+
+it('draws the margin of Steady GPS', async () => {
+  const { link } = await createSharedWatch(server, { status: { steadyMarginM: 8 } });
+  expect(await fetchHtml(link.url)).toContain('id="chart-margin-ring"');
+});
+
 it('keeps a boat name with quotes, angle brackets and emoji as text', async () => {
   const { link } = await createSharedWatch(server, { boatName: `"Sea" </title><i>&'s ⛵🌊` });
   const page = await fetchHtml(link.url);

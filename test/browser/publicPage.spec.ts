@@ -68,7 +68,7 @@ test('stops saying Armed while the viewer is offline', async ({ page, context, s
 
   await expect(getStatusCard(page)).toContainText(/Link lost.*Last seen 12 m.*5 min ago/);
   await expect(page.locator('#chart-stale-boat')).toBeVisible();
-  await expect(page.getByRole('alert')).toContainText('You may be offline');
+  await expect(page.getByRole('alert')).toContainText('This page can’t update');
 });
 
 test('recovers when the viewer is back online', async ({ page, context, server }) => {
@@ -123,6 +123,28 @@ for (const colorScheme of ['light', 'dark'] as const) {
     }
   });
 }
+
+test.describe('opened during a database outage', () => {
+  test.beforeEach(async ({ page, server }) => {
+    const { link } = await createSharedWatch(server);
+    await server.testDatabase.startOutage();
+    await page.goto(link.url);
+    await expect(page.getByRole('heading', { name: 'Not available just now' })).toBeVisible();
+  });
+  test.afterEach(({ server }) => server.testDatabase.endOutage());
+
+  test('shows no second notice when a refresh fails', async ({ page }) => {
+    // The second request starts only once the first has been handled.
+    await page.waitForRequest(page.url());
+    await page.waitForRequest(page.url());
+    await expect(page.getByRole('alert')).toBeHidden();
+  });
+
+  test('shows the watch once the outage ends', async ({ page, server }) => {
+    await server.testDatabase.endOutage();
+    await expect(getStateHeading(page)).toHaveText('Armed');
+  });
+});
 
 test.describe('without JavaScript', () => {
   test.use({ javaScriptEnabled: false });

@@ -126,14 +126,13 @@ dt,
   gap: 16px;
   padding: 12px 16px 16px;
 
-  & dl {
+  & .circle {
     display: grid;
     grid-template-columns: 1fr 1fr;
     gap: 12px;
   }
 
-  & dl > :first-child {
-    grid-column: 1 / -1;
+  & .position {
     font-size: 1.25rem;
   }
 }

@@ -108,6 +108,7 @@ footer {
   margin: auto auto 0;
   padding: 16px;
   text-align: center;
+  text-wrap: balance;
 
   & p {
     color: var(--textMuted);

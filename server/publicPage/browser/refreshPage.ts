@@ -14,7 +14,8 @@ let isLinkGone = false;
 
 function updateDocument(): void {
   showPage(latestPage);
-  document.getElementById('offline-notice')?.toggleAttribute('hidden', !isOffline);
+  const isOutagePage = latestPage.content.body.dataset.outage === 'true';
+  document.getElementById('offline-notice')?.toggleAttribute('hidden', !isOffline || isOutagePage);
 }
 
 /** Rejects for a server error, and for a foreign page, such as that of a marina's Wi-Fi. */
