@@ -37,7 +37,7 @@ export const AnchorageSection = memo(function AnchorageSection({
       />
       <Row
         icon="radius-outline"
-        title={`Alarm at ${formatLength(limitM)}`}
+        title={`Limit ${formatLength(limitM)}`}
         description={`${radiusLabel} ${formatLength(radiusM)}, buffer ${formatLength(bufferM)}`}
       />
     </Section>

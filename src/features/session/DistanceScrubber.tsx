@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { Size } from '@core/chart/camera';
 import { createCursorShapes, createPlotScale, createPlotShapes } from '@core/session/distancePlot';
 import type { Session } from '@core/session/session';
-import type { ReplayFix, ReplayFrame } from '@core/session/sessionReplay';
+import type { ReplayFix } from '@core/session/sessionReplay';
 import { getSessionDurationMs } from '@core/session/sessionSummary';
 import { formatSessionTime } from '@core/session/sessionText';
 import { ShapeLayer } from '@features/chart/ShapeLayer';
@@ -13,17 +13,19 @@ import { useLayoutSize } from '@features/chart/useLayoutSize';
 import { useSettings } from '@state/servicesContext';
 import { usePalette } from '@ui/theme';
 
-import { describeFrame } from './describeFrame';
+import { describeFrame, type DisplayedFrame } from './describeFrame';
 
 const PLOT_HEIGHT = 124;
-/** A drag scrubs once it has moved this far sideways. A vertical drag scrolls the screen. */
+/** A drag scrubs once it has moved this far sideways. */
 const SCRUB_ACTIVATION_OFFSET = 6;
+/** A drag that first moves this far vertically scrolls the screen instead. */
+const SCRUB_FAILURE_OFFSET = 10;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface DistanceScrubberProps {
   session: Session;
   fixes: ReplayFix[];
-  frame: ReplayFrame;
+  frame: DisplayedFrame;
   onSeek: (timeMs: number) => void;
   onStep: (stepCount: number) => void;
 }
@@ -45,6 +47,7 @@ function DistancePlot({
   const pan = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-SCRUB_ACTIVATION_OFFSET, SCRUB_ACTIVATION_OFFSET])
+    .failOffsetY([-SCRUB_FAILURE_OFFSET, SCRUB_FAILURE_OFFSET])
     .onUpdate(seekToTouch);
   const tap = Gesture.Tap().runOnJS(true).maxDistance(SCRUB_ACTIVATION_OFFSET).onStart(seekToTouch);
   return (

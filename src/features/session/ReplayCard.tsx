@@ -9,6 +9,8 @@ import {
   getReplayFrame,
   getReplayStepMs,
 } from '@core/session/sessionReplay';
+import { isDuringExcursion, listUnalarmedExcursions } from '@core/session/unalarmedExcursions';
+import { Row } from '@ui/components/Row';
 import { Section } from '@ui/components/Section';
 
 import { DistanceScrubber } from './DistanceScrubber';
@@ -26,12 +28,22 @@ interface ReplayCardProps {
 export function ReplayCard({ session, timeMs, onTimeChange }: ReplayCardProps) {
   const { summary } = session;
   const fixes = useMemo(() => getReplayFixes(session), [session]);
-  const frame = getReplayFrame(session, fixes, timeMs);
+  const unalarmedExcursions = useMemo(
+    () => listUnalarmedExcursions(session, fixes),
+    [session, fixes],
+  );
+  const isUnalarmed = isDuringExcursion(unalarmedExcursions, timeMs);
+  const frame = { ...getReplayFrame(session, fixes, timeMs), isUnalarmed };
+  // The chart draws an outside boat in the alarm colour.
+  const scene = createReplayScene(session, {
+    ...frame,
+    isOutside: frame.isOutside && !isUnalarmed,
+  });
   const seekTime = (nextTimeMs: number) => onTimeChange(clampReplayTime(summary, nextTimeMs));
   const stepTime = (stepCount: number) => seekTime(timeMs + stepCount * getReplayStepMs(summary));
   return (
     <Section>
-      <ReplayChart scene={createReplayScene(session, frame)} />
+      <ReplayChart scene={scene} />
       <View>
         <ReplayReadout summary={summary} frame={frame} onStep={stepTime} />
         <DistanceScrubber
@@ -43,6 +55,13 @@ export function ReplayCard({ session, timeMs, onTimeChange }: ReplayCardProps) {
         />
         <PlotLegend session={session} />
       </View>
+      {unalarmedExcursions.length > 0 && (
+        <Row
+          icon="information-outline"
+          title="Why no alarm outside the limit?"
+          description="The alarm waits until a position is confirmed, and Steady GPS adds a margin for jumpy ones. It is also silent while switched off."
+        />
+      )}
     </Section>
   );
 }

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import type { ReplayFrame } from '@core/session/sessionReplay';
 import type { SessionSummary } from '@core/session/sessionSummary';
 import { formatSessionTime } from '@core/session/sessionText';
 import { useSettings } from '@state/servicesContext';
@@ -9,18 +8,19 @@ import { RoundButton } from '@ui/components/RoundButton';
 import { SPACING } from '@ui/metrics';
 import { usePalette } from '@ui/theme';
 
-import { describeFrame } from './describeFrame';
+import { describeFrame, type DisplayedFrame } from './describeFrame';
 
 interface ReplayReadoutProps {
   summary: SessionSummary;
-  frame: ReplayFrame;
+  frame: DisplayedFrame;
   onStep: (stepCount: number) => void;
 }
 
 export function ReplayReadout({ summary, frame, onStep }: ReplayReadoutProps) {
   const palette = usePalette();
   const { reading, detail } = describeFrame(frame, useSettings().units);
-  const color = frame.isOutside && !frame.gap ? palette.alarm : palette.text;
+  const outsideColor = frame.isUnalarmed ? palette.caution : palette.alarm;
+  const color = frame.isOutside && !frame.gap ? outsideColor : palette.text;
   return (
     <View style={styles.readout}>
       <RoundButton isPlain icon="chevron-left" label="Earlier" onPress={() => onStep(-1)} />
