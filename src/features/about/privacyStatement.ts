@@ -33,6 +33,6 @@ export const PRIVACY_STATEMENT = [
   {
     title: 'Deleting',
     description:
-      'Deleting a watch in History also deletes the server’s copy and its links, once this phone is signed in and online. Deleting your account removes your address, boat, watches, links and purchase record from the server. It does not cancel a subscription.',
+      'Deleting a session in History also deletes the server’s copy and its links, once this phone is signed in and online. Deleting your account removes your address, boat, watches, links and purchase record from the server. It does not cancel a subscription.',
   },
 ];

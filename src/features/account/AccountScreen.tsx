@@ -24,8 +24,7 @@ export function AccountScreen() {
             <SignInForm />
           </Column>
           <Text variant="bodyMedium" style={{ color: palette.textMuted }}>
-            There is no password, and your first sign-in creates the account. Only Premium needs
-            one: keeping watch and joining a boat’s crew work without it.
+            Only Premium needs an account. Keeping watch and joining a boat work without one.
           </Text>
         </>
       )}

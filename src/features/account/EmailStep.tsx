@@ -1,3 +1,5 @@
+import { Text } from 'react-native-paper';
+
 import { useServices } from '@state/servicesContext';
 import { ActionButton } from '@ui/components/ActionButton';
 import { Notice } from '@ui/components/Notice';
@@ -22,6 +24,9 @@ export function EmailStep({ email, onChangeEmail, onCodeSent }: EmailStepProps) 
 
   return (
     <Column>
+      <Text variant="bodyLarge">
+        We’ll e-mail you a code. There is no password, and your first sign-in creates the account.
+      </Text>
       <TextField
         label="E-mail address"
         inputMode="email"

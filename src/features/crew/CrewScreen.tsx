@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import type { Boat } from '@core/wire/boat';
 import { useServices, useServiceState } from '@state/servicesContext';
 import { RoundButton } from '@ui/components/RoundButton';
 import { Screen } from '@ui/components/Screen';
@@ -26,22 +27,36 @@ function AccountButton() {
   );
 }
 
+function BoatCrew({ boat }: { boat: Boat }) {
+  const services = useServices();
+  const { role, isOwner } = useServiceState(services.boat.store, (state) => state);
+  const hasLocalWatch = useServiceState(services.watch.store, ({ state }) => state !== null);
+  const hasCrew = useServiceState(services.members.store, ({ members }) => members.length > 1);
+  const canManageCrew = usePremiumGate().isPremium && isOwner;
+  // During a watch, who can be woken matters more than the invitation.
+  const isInvitationLast = hasLocalWatch && hasCrew;
+  const invitation = canManageCrew && <InviteSection boat={boat} />;
+  return (
+    <>
+      {isOwner && <SyncProblemNotice />}
+      <BoatSection boatName={boat.name} />
+      {role === 'secondary' && <WakeSection boatName={boat.name} />}
+      {!isInvitationLast && invitation}
+      {role !== 'solo' && <MembersSection />}
+      {canManageCrew && <RollCallSection />}
+      {isInvitationLast && invitation}
+      <BoatActions boatName={boat.name} />
+    </>
+  );
+}
+
 export function CrewScreen() {
-  const { boat, role, isOwner } = useServiceState(useServices().boat.store, (state) => state);
-  const { isPremium } = usePremiumGate();
+  const boat = useServiceState(useServices().boat.store, (state) => state.boat);
   return (
     // The key resets the scroll position and any open form when the boat changes.
     <Screen key={boat?.id} isTab title="Crew" headerActions={<AccountButton />}>
       {boat ? (
-        <>
-          {isOwner && <SyncProblemNotice />}
-          <BoatSection boatName={boat.name} />
-          {role === 'secondary' && <WakeSection boatName={boat.name} />}
-          {isOwner && isPremium && <InviteSection boat={boat} />}
-          {role !== 'solo' && <MembersSection />}
-          {isOwner && isPremium && <RollCallSection />}
-          <BoatActions boatName={boat.name} />
-        </>
+        <BoatCrew boat={boat} />
       ) : (
         <>
           <DepartureNotice />

@@ -24,6 +24,15 @@ function formatExpiry(timestamp: string): string {
   });
 }
 
+/** The steps come first, because the link opens nothing on a phone without the app. */
+function createInvitationMessage(boatName: string, code: string, url: string): string {
+  return [
+    `Join the crew of ${boatName}, so that your phone rings if the anchor drags.`,
+    `Install Riding Light, go to Crew, tap Join a boat and enter ${code}.`,
+    `If you have the app, open ${url}`,
+  ].join('\n');
+}
+
 /** Dark on light in every theme, because some cameras cannot read an inverted code. */
 function JoinQrCode({ url }: { url: string }) {
   const { palette, dark } = useAppTheme();
@@ -51,7 +60,7 @@ function Invitation({ boatName, code, expiresAt }: InvitationProps) {
   const { sharing } = useServices().ports;
   const mutedStyle = { color: usePalette().textMuted };
   const url = createURL('join', { queryParams: { code } });
-  const message = `Join the crew of ${boatName} in Riding Light with the code ${code}, or open ${url}`;
+  const message = createInvitationMessage(boatName, code, url);
   return (
     <>
       <View style={styles.invitation}>

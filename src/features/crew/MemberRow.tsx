@@ -12,16 +12,17 @@ import { getToneColors, usePalette } from '@ui/theme';
 
 import { Column } from '../account/Column';
 import { useRequest } from '../account/useRequest';
-import { describeLastSeen, PRIMARY_STATUS, WAKE_STATUSES } from './memberText';
+import { describeMember } from './memberText';
 
 export function MemberRow({ member }: { member: Member }) {
   const { boat, members } = useServices();
   const palette = usePalette();
   const { deviceId, isOwner } = useServiceState(boat.store, (state) => state);
+  const isStale = useServiceState(members.store, (state) => state.status === 'failed');
   const { isBusy, requestError, runRequest } = useRequest();
   const [isConfirming, setIsConfirming] = useState(false);
   const isThisPhone = member.id === deviceId;
-  const status = member.role === 'primary' ? PRIMARY_STATUS : WAKE_STATUSES[member.wakeState];
+  const status = describeMember(member, { isThisPhone, isStale });
 
   function removeMember() {
     setIsConfirming(false);
@@ -45,7 +46,7 @@ export function MemberRow({ member }: { member: Member }) {
         icon={status.icon}
         iconColor={getToneColors(palette, status.tone).foreground}
         title={isThisPhone ? `${member.name} (this phone)` : member.name}
-        description={isThisPhone ? status.label : `${status.label}\n${describeLastSeen(member)}`}
+        description={status.label}
         trailing={isOwner && !isThisPhone && removeButton}
       />
       {requestError && (

@@ -76,8 +76,9 @@ export function getFollowStatus(
   return snapshot.status === 'armed' ? READY : { ...READY, tone: 'neutral' };
 }
 
-/** Says "Watching" only while the boat's status is arriving. */
+/** Says "Watching" only while the boat's status is arriving and this phone is on watch. */
 export function getFollowHeadline({ kind }: FollowStatus, boatName: string): string {
   if (kind === 'link_lost') return `No link to ${boatName}`;
+  if (kind === 'off_watch') return `Won’t ring for ${boatName}`;
   return kind === 'no_watch' ? `Waiting for ${boatName}` : `Watching ${boatName}`;
 }

@@ -36,7 +36,7 @@ function EmptyHistory() {
     <EmptyState
       icon="history"
       title="No nights at anchor yet"
-      message="Every watch is saved here, with its track and any alarms, to look over in the morning."
+      message="Each watch that you arm on this phone is saved here, with its track and alarms."
     >
       <ActionButton variant="main" label="Go to the chart" onPress={() => router.navigate('/')} />
     </EmptyState>

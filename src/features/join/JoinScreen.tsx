@@ -25,6 +25,12 @@ function JoinConsequences() {
           message={`Joining another boat takes this phone out of the crew of ${boat.name}.`}
         />
       )}
+      {boat && role !== 'secondary' && (
+        <Notice
+          tone="neutral"
+          message={`The Crew tab will show that boat instead of ${boat.name} until you leave it.`}
+        />
+      )}
       {hasLocalWatch && (
         <Notice tone="neutral" message="This phone’s own watch keeps running until you stop it." />
       )}

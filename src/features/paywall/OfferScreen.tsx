@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 
 import { ActionButton } from '@ui/components/ActionButton';
 import { Notice } from '@ui/components/Notice';
@@ -18,9 +17,11 @@ import { useCheckout } from './useCheckout';
 function SignInStep({ onCancel }: { onCancel: () => void }) {
   return (
     <Screen title="Sign in first">
-      <Text variant="bodyLarge">
-        Premium belongs to your account, so it follows you to any phone.
-      </Text>
+      <Notice
+        tone="neutral"
+        icon="star-outline"
+        message="Premium belongs to your account, so it follows you to any phone."
+      />
       <SignInForm />
       <ActionButton variant="text" label="Not now" onPress={onCancel} />
     </Screen>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { useFollowedBoatName } from '@features/crew/followHooks';
 import { useServices, useSettings } from '@state/servicesContext';
 import { ConfirmDialog } from '@ui/components/ConfirmDialog';
 import { Section } from '@ui/components/Section';
@@ -11,6 +12,7 @@ import { SettingSwitch } from './SettingSwitch';
 function DragAlarmSwitch() {
   const { settings } = useServices();
   const { alertDrag } = useSettings();
+  const followedBoatName = useFollowedBoatName();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function disableDragAlarm() {
@@ -22,7 +24,11 @@ function DragAlarmSwitch() {
     <>
       <SwitchRow
         title="Drag alarm"
-        description="When the boat leaves the circle."
+        description={
+          followedBoatName
+            ? `For your own watch. It doesn’t silence ${followedBoatName}.`
+            : 'When the boat leaves the circle.'
+        }
         isOn={alertDrag}
         onChange={(isOn) => (isOn ? settings.update({ alertDrag: true }) : setIsConfirming(true))}
       />
@@ -30,7 +36,7 @@ function DragAlarmSwitch() {
         <ConfirmDialog
           isDestructive
           title="Switch off the drag alarm?"
-          message="Nothing will wake you if the boat leaves the circle."
+          message="A watch on this phone will wake nobody, crew included, if the boat leaves the circle."
           confirmLabel="Switch off"
           cancelLabel="Keep it on"
           onConfirm={disableDragAlarm}

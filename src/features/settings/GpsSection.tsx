@@ -29,7 +29,7 @@ export function GpsSection() {
       <SliderRow
         {...SETTING_RANGES.accuracyThresholdM}
         title="Accuracy threshold"
-        description="A position less accurate than this cannot set off the drag alarm."
+        description="A position less accurate than this can’t set off the drag alarm."
         value={values.accuracyThresholdM}
         formatValue={(thresholdM) => formatDistance(thresholdM, values.units)}
         onChange={(accuracyThresholdM) => settings.update({ accuracyThresholdM })}

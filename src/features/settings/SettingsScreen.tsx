@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { useFollowedBoatName } from '@features/crew/followHooks';
 import { useServices, useServiceState } from '@state/servicesContext';
 import { Notice } from '@ui/components/Notice';
 import { LinkRow } from '@ui/components/Row';
@@ -18,13 +19,14 @@ import { TonesSection } from './TonesSection';
 export function SettingsScreen() {
   const { storageHealth } = useServices();
   const hasFailedWrites = useServiceState(storageHealth, (health) => health.hasFailedWrites);
+  const followedBoatName = useFollowedBoatName();
   return (
     <Screen
       isTab
       title="Settings"
       footer={
         hasFailedWrites && (
-          <Notice message="Changes apply now but cannot be saved. Free some space on this phone." />
+          <Notice message="Changes apply now but aren’t saved yet. Free up space on this phone." />
         )
       }
     >
@@ -41,6 +43,12 @@ export function SettingsScreen() {
       <SoundSection />
       <AlertsSection />
       <TonesSection />
+      {followedBoatName && (
+        <Notice
+          tone="neutral"
+          message={`The settings below are for your own watch. ${followedBoatName} uses the skipper’s.`}
+        />
+      )}
       <GpsSection />
       <BatterySection />
       <AnchoringSection />

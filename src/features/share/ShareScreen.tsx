@@ -13,6 +13,7 @@ import { TextField } from '@ui/components/TextField';
 import { LinkList } from './LinkList';
 import { MessagePreview } from './MessagePreview';
 import { ShareNotice, useCanLinkFollowWatch } from './ShareNotice';
+import { useShareEntries } from './useShareEntries';
 
 function IdleShareScreen() {
   return (
@@ -47,6 +48,7 @@ function WatchShareScreen({ setup }: { setup: AnchorSetup }) {
   const { requestPremium } = usePremiumGate();
   const isAwaitingLink = useServiceState(share.store, ({ awaitedLink }) => awaitedLink !== null);
   const canLinkFollowWatch = useCanLinkFollowWatch();
+  const hasLinks = useShareEntries().some(({ status }) => status === 'active');
   const { boatName, isNameRequired } = useBoatName();
   const [isSubmitted, setIsSubmitted] = useState(false);
   const nameError = nameSchema.safeParse(boatName).error?.issues[0]?.message;
@@ -65,7 +67,7 @@ function WatchShareScreen({ setup }: { setup: AnchorSetup }) {
         <ActionButton
           variant="main"
           icon="share-variant"
-          label="Share a link"
+          label={hasLinks ? 'Share a new link' : 'Share a link'}
           isBusy={isAwaitingLink}
           isDisabled={!canLinkFollowWatch}
           onPress={shareLink}
