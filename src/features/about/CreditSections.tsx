@@ -1,10 +1,8 @@
-import { Linking } from 'react-native';
-
-import { runGuarded } from '@core/runtime/runGuarded';
 import { useServices } from '@state/servicesContext';
 import { Icon } from '@ui/components/Icon';
 import { LinkRow, type RowProps } from '@ui/components/Row';
 import { Section } from '@ui/components/Section';
+import { openUrl } from '@ui/openUrl';
 import { usePalette } from '@ui/theme';
 
 function ExternalLinkRow({ url, ...rowProps }: RowProps & { url: string }) {
@@ -13,7 +11,7 @@ function ExternalLinkRow({ url, ...rowProps }: RowProps & { url: string }) {
     <LinkRow
       {...rowProps}
       trailing={<Icon name="open-in-new" size={20} color={palette.textMuted} />}
-      onPress={() => void runGuarded('Linking.openURL', () => Linking.openURL(url))}
+      onPress={() => openUrl(url)}
     />
   );
 }

@@ -3,11 +3,11 @@ import { router } from 'expo-router';
 import { formatSessionDate } from '@core/session/sessionText';
 import type { User } from '@core/wire/account';
 import { useServices, useServiceState } from '@state/servicesContext';
+import { Column } from '@ui/components/Column';
 import { LinkRow, Row } from '@ui/components/Row';
 import { Section } from '@ui/components/Section';
 
 import { usePremiumGate } from '../paywall/usePremiumGate';
-import { Column } from './Column';
 import { RequestButton } from './RequestButton';
 
 const SIGN_OUT_CONFIRMATION = {

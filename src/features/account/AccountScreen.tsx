@@ -1,11 +1,11 @@
 import { Text } from 'react-native-paper';
 
 import { useServices, useServiceState } from '@state/servicesContext';
+import { Column } from '@ui/components/Column';
 import { Screen } from '@ui/components/Screen';
 import { usePalette } from '@ui/theme';
 
 import { AccountDetails } from './AccountDetails';
-import { Column } from './Column';
 import { SignInForm } from './SignInForm';
 
 export function AccountScreen() {

@@ -6,10 +6,10 @@ import { formatDuration } from '@core/units/time';
 import { SIGN_IN_CODE_LIFETIME_MS } from '@core/wire/account';
 import { useServices } from '@state/servicesContext';
 import { ActionButton } from '@ui/components/ActionButton';
+import { CodeField } from '@ui/components/CodeField';
+import { Column } from '@ui/components/Column';
 import { Notice } from '@ui/components/Notice';
 
-import { CodeField } from './CodeField';
-import { Column } from './Column';
 import { useRequest } from './useRequest';
 
 interface CodeStepProps {

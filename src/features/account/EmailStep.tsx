@@ -2,10 +2,10 @@ import { Text } from 'react-native-paper';
 
 import { useServices } from '@state/servicesContext';
 import { ActionButton } from '@ui/components/ActionButton';
+import { Column } from '@ui/components/Column';
 import { Notice } from '@ui/components/Notice';
 import { TextField } from '@ui/components/TextField';
 
-import { Column } from './Column';
 import { useRequest } from './useRequest';
 
 interface EmailStepProps {

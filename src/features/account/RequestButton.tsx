@@ -1,10 +1,10 @@
 import { useState, type ComponentProps } from 'react';
 
 import { ActionButton } from '@ui/components/ActionButton';
+import { Column } from '@ui/components/Column';
 import { ConfirmDialog } from '@ui/components/ConfirmDialog';
 import { Notice } from '@ui/components/Notice';
 
-import { Column } from './Column';
 import { useRequest } from './useRequest';
 
 type ButtonProps = Pick<ComponentProps<typeof ActionButton>, 'label' | 'icon' | 'variant'>;

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 
 import { useServices, useServiceState } from '@state/servicesContext';
 import { ActionButton } from '@ui/components/ActionButton';
+import { Column } from '@ui/components/Column';
 
-import { Column } from '../account/Column';
 import { RequestButton } from '../account/RequestButton';
 
 export function BoatActions({ boatName }: { boatName: string }) {

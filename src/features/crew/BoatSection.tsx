@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
 import { useServices, useServiceState } from '@state/servicesContext';
+import { Column } from '@ui/components/Column';
 import { RoundButton } from '@ui/components/RoundButton';
 import { Row } from '@ui/components/Row';
 import { Section } from '@ui/components/Section';
 
-import { Column } from '../account/Column';
 import { RequestButton } from '../account/RequestButton';
 import { usePremiumGate } from '../paywall/usePremiumGate';
 import { BoatNameForm } from './BoatNameForm';

@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { ActionButton } from '@ui/components/ActionButton';
+import { Column } from '@ui/components/Column';
 import { EmptyState } from '@ui/components/EmptyState';
 import { Section } from '@ui/components/Section';
 import { usePalette } from '@ui/theme';
 
-import { Column } from '../account/Column';
 import { usePremiumGate } from '../paywall/usePremiumGate';
 import { BoatNameForm } from './BoatNameForm';
 

@@ -7,11 +7,11 @@ import { runGuarded } from '@core/runtime/runGuarded';
 import type { Boat } from '@core/wire/boat';
 import { useServices } from '@state/servicesContext';
 import { ActionButton } from '@ui/components/ActionButton';
+import { Column } from '@ui/components/Column';
 import { Section } from '@ui/components/Section';
 import { RADIUS, SPACING } from '@ui/metrics';
 import { useAppTheme, usePalette } from '@ui/theme';
 
-import { Column } from '../account/Column';
 import { RequestButton } from '../account/RequestButton';
 
 const QR_CODE_SIZE = 116;

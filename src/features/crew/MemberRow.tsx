@@ -4,13 +4,13 @@ import { ActivityIndicator } from 'react-native-paper';
 
 import type { Member } from '@core/wire/member';
 import { useServices, useServiceState } from '@state/servicesContext';
+import { Column } from '@ui/components/Column';
 import { ConfirmDialog } from '@ui/components/ConfirmDialog';
 import { Notice } from '@ui/components/Notice';
 import { RoundButton } from '@ui/components/RoundButton';
 import { Row } from '@ui/components/Row';
 import { getToneColors, usePalette } from '@ui/theme';
 
-import { Column } from '../account/Column';
 import { useRequest } from '../account/useRequest';
 import { describeMember } from './memberText';
 

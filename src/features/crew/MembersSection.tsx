@@ -1,11 +1,11 @@
 import { ActivityIndicator } from 'react-native-paper';
 
 import { useServices, useServiceState } from '@state/servicesContext';
+import { Column } from '@ui/components/Column';
 import { Notice } from '@ui/components/Notice';
 import { Row } from '@ui/components/Row';
 import { Section } from '@ui/components/Section';
 
-import { Column } from '../account/Column';
 import { MemberRow } from './MemberRow';
 
 export function MembersSection() {

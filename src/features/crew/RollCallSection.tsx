@@ -3,12 +3,12 @@ import { Text } from 'react-native-paper';
 
 import type { RollCallReport } from '@core/wire/rollCall';
 import { useServices, useServiceState } from '@state/servicesContext';
+import { Column } from '@ui/components/Column';
 import { Notice } from '@ui/components/Notice';
 import { Row } from '@ui/components/Row';
 import { Section } from '@ui/components/Section';
 import { getToneColors, usePalette, type Tone } from '@ui/theme';
 
-import { Column } from '../account/Column';
 import { RequestButton } from '../account/RequestButton';
 import { ROLL_CALL_STATUSES } from './memberText';
 

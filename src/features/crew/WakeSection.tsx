@@ -2,13 +2,13 @@ import { describeFailedCheck } from '@core/readiness/checkProblems';
 import type { DeviceCheck } from '@core/readiness/deviceChecks';
 import { useServices, useServiceState } from '@state/servicesContext';
 import { ActionButton } from '@ui/components/ActionButton';
+import { Column } from '@ui/components/Column';
 import { Notice } from '@ui/components/Notice';
 import { Row } from '@ui/components/Row';
 import { Section } from '@ui/components/Section';
 import { SwitchRow } from '@ui/components/SwitchRow';
 import { getToneColors, usePalette } from '@ui/theme';
 
-import { Column } from '../account/Column';
 import { useFollowStatus } from './followHooks';
 
 function BlockingCheckPanel({ check }: { check: DeviceCheck }) {

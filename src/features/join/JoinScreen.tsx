@@ -5,13 +5,13 @@ import { Text } from 'react-native-paper';
 import { nameSchema } from '@core/wire/fields';
 import { useServices, useServiceState } from '@state/servicesContext';
 import { ActionButton } from '@ui/components/ActionButton';
+import { CodeField } from '@ui/components/CodeField';
+import { Column } from '@ui/components/Column';
 import { Notice } from '@ui/components/Notice';
 import { Screen } from '@ui/components/Screen';
 import { TextField } from '@ui/components/TextField';
 import { usePalette } from '@ui/theme';
 
-import { CodeField } from '../account/CodeField';
-import { Column } from '../account/Column';
 import { useRequest } from '../account/useRequest';
 
 function JoinConsequences() {

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { runGuarded } from '@core/runtime/runGuarded';
 import { useServices } from '@state/servicesContext';
 import { ActionButton } from '@ui/components/ActionButton';
+import { openUrl } from '@ui/openUrl';
 import { usePalette } from '@ui/theme';
 
 import { STORE_DETAILS } from './paywallTexts';
@@ -20,11 +20,7 @@ export function RenewalTerms() {
         alarm on this phone keeps watch.
       </Text>
       <View style={styles.links}>
-        <ActionButton
-          variant="text"
-          label="Terms of use"
-          onPress={() => void runGuarded('Linking.openURL', () => Linking.openURL(termsUrl))}
-        />
+        <ActionButton variant="text" label="Terms of use" onPress={() => openUrl(termsUrl)} />
         <ActionButton variant="text" label="Privacy" onPress={() => router.navigate('/about')} />
       </View>
     </View>
