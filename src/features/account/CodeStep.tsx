@@ -15,17 +15,16 @@ import { useRequest } from './useRequest';
 interface CodeStepProps {
   email: string;
   onChangeAddress: () => void;
-  onSignedIn?: () => void;
 }
 
-export function CodeStep({ email, onChangeAddress, onSignedIn }: CodeStepProps) {
+export function CodeStep({ email, onChangeAddress }: CodeStepProps) {
   const { account } = useServices();
   const [code, setCode] = useState('');
   const [isResent, setIsResent] = useState(false);
   const { isBusy, inputError, requestError, runRequest, clearError } = useRequest();
 
   function signIn() {
-    void runRequest(() => account.signIn(email, code).then(onSignedIn));
+    void runRequest(() => account.signIn(email, code));
   }
 
   function resendCode() {

@@ -24,9 +24,7 @@ export function EmailStep({ email, onChangeEmail, onCodeSent }: EmailStepProps) 
 
   return (
     <Column>
-      <Text variant="bodyLarge">
-        We’ll e-mail you a code. There is no password, and your first sign-in creates the account.
-      </Text>
+      <Text variant="bodyLarge">We’ll e-mail you a code. There is no password.</Text>
       <TextField
         label="E-mail address"
         inputMode="email"

@@ -17,12 +17,7 @@ import { useCheckout } from './useCheckout';
 function SignInStep({ onCancel }: { onCancel: () => void }) {
   return (
     <Screen title="Sign in first">
-      <Notice
-        tone="neutral"
-        icon="star-outline"
-        message="Premium belongs to your account, so it follows you to any phone."
-      />
-      <SignInForm />
+      <SignInForm footnote="Premium belongs to it, and follows you to any phone." />
       <ActionButton variant="text" label="Not now" onPress={onCancel} />
     </Screen>
   );

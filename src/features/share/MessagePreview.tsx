@@ -9,6 +9,8 @@ import { Section } from '@ui/components/Section';
 import { RADIUS, SPACING } from '@ui/metrics';
 
 const THUMBNAIL_SIZE = 72;
+/** A longitude cannot wrap, and must fit beside the thumbnail on a 320-point screen. */
+const MAX_FONT_SCALE = 1.5;
 
 interface MessagePreviewProps {
   boatName: string;
@@ -22,7 +24,7 @@ export function MessagePreview({ boatName, setup, onSendPosition }: MessagePrevi
       <View style={styles.content}>
         <View style={styles.preview}>
           <MiniChart scene={{ setup, boat: null, track: [], nowMs: 0 }} style={styles.thumbnail} />
-          <Text variant="bodyLarge" style={styles.message}>
+          <Text variant="bodyLarge" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.message}>
             {createPositionMessage(boatName, setup.anchor)}
           </Text>
         </View>

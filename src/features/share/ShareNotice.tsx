@@ -46,8 +46,9 @@ export function ShareNotice() {
   const { isPremium } = usePremiumGate();
 
   if (errorMessage) return <Notice message={errorMessage} />;
+  if (isSecondary && !hasWatch) return <Notice {...NOTICES.secondary} />;
   if (!isPremium) return <Notice {...NOTICES.notPremium} />;
-  if (!hasWatch) return <Notice {...(isSecondary ? NOTICES.secondary : NOTICES.noWatch)} />;
+  if (!hasWatch) return <Notice {...NOTICES.noWatch} />;
   if (isRejected) return <Notice {...NOTICES.rejected} />;
   if (!canLinkFollowWatch) return <Notice {...NOTICES.notPrimary} />;
   if (hasQueuedLink && !awaitedLink) return <Notice {...NOTICES.queued} />;
