@@ -5,19 +5,19 @@ import { expect, test } from './support/serverFixtures';
 import { openShareScreen, shareFirstLink } from './support/shareActions';
 import { armWatch } from './support/watchActions';
 
+const LONG_EMAIL = 'skipper.of.the.western.approaches@example.com';
 const LONG_BOAT_NAME = 'Spirit of the Western Approaches II';
 const LONG_DEVICE_NAME = 'Tablet in the starboard quarter berth';
 
 test('Account, through signing in', async ({ phone, server }) => {
-  const email = 'audit@example.com';
   await phone.openApp({ path: '/account' });
   await expect(phone.getButton('Send code')).toBeVisible();
   await auditScreen(phone, 'Account address');
 
-  await requestCode(phone, email);
+  await requestCode(phone, LONG_EMAIL);
   await auditScreen(phone, 'Account code');
 
-  await submitCode(phone, server.readCode(email));
+  await submitCode(phone, server.readCode(LONG_EMAIL));
   await expect(phone.getButton('Sign out')).toBeVisible();
   await auditScreen(phone, 'Account details');
 });

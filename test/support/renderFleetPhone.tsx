@@ -1,10 +1,14 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, getMockContext, renderRouter, screen } from 'expo-router/testing-library';
 
 import { ServicesContext } from '@state/servicesContext';
 
 import type { FleetPhone } from '../sync/support/fleet';
+
+// Compiling the routes with an empty cache is slow, and at import it counts against no test timeout.
+const routeContext = getMockContext('app');
+for (const routePath of routeContext.keys()) routeContext(routePath);
 
 /**
  * Renders the app's real routes natively over a phone's services, starting at `path`.
@@ -16,13 +20,11 @@ export async function renderFleetPhone(
   { hasCompletedWelcome = true } = {},
 ) {
   services.settings.update({ hasCompletedWelcome });
-  const view = renderRouter('app', {
+  renderRouter('app', {
     initialUrl: path,
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
   });
   await act(() => flushPromises());
-  await act(() => flushPromises());
-  return view;
 }
 
 /** Resolves once the requests that the press starts on the in-memory backend have settled. */

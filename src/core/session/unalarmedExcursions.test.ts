@@ -1,6 +1,6 @@
 import { createSession, createTrackFix, getTimeAt } from '../../../test/support/sessionFixtures';
 import { getReplayFixes } from './sessionReplay';
-import { listUnalarmedExcursions } from './unalarmedExcursions';
+import { hasUnalarmedMaximum, listUnalarmedExcursions } from './unalarmedExcursions';
 
 const EXCURSION = { startedAt: getTimeAt(20), endedAt: getTimeAt(40) };
 
@@ -36,4 +36,13 @@ test.each([
   ['an earlier drag alarm that was never acknowledged', createAlarm('drag', 2, null)],
 ])('omits an excursion with %s', (_name, alarm) => {
   expect(listForTrack([10, 10, 30, 30, 10], [alarm])).toEqual([]);
+});
+
+test.each([
+  [24, [], false],
+  [26, [], true],
+  [26, [createAlarm('drag', 2, 5)], false],
+])('judges a maximum of %p m with the alarms %j', (maxDistanceM, alarms, expected) => {
+  const session = createSession({ summary: { maxDistanceM }, timeline: { alarms } });
+  expect(hasUnalarmedMaximum(session)).toBe(expected);
 });

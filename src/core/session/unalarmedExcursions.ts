@@ -1,4 +1,5 @@
 import { findBreach } from '../anchor/boundaries';
+import { getSwingCircle } from '../anchor/swingCircle';
 import type { Session } from './session';
 import type { ReplayFix } from './sessionReplay';
 import { getSetupAt } from './sessionTimeline';
@@ -30,6 +31,13 @@ export function listUnalarmedExcursions(session: Session, fixes: ReplayFix[]): T
   return listExcursions(session, fixes).filter(({ startedAt, endedAt }) =>
     dragAlarms.every(({ firedAt, ackAt }) => firedAt > endedAt || (ackAt ?? Infinity) < startedAt),
   );
+}
+
+/** The maximum comes from every fix, so it can pass the limit although the thinned track does not. */
+export function hasUnalarmedMaximum({ summary, timeline }: Session): boolean {
+  if (timeline.alarms.some(({ kind }) => kind === 'drag')) return false;
+  const setups = [timeline.initialSetup, ...timeline.adjustments.map(({ setup }) => setup)];
+  return setups.every((setup) => summary.maxDistanceM > getSwingCircle(setup).limitM);
 }
 
 export function isDuringExcursion(excursions: TrackExcursion[], timeMs: number): boolean {

@@ -25,7 +25,7 @@ export function BoatSection({ boatName }: { boatName: string }) {
 
   if (isRenaming) {
     return (
-      <Section>
+      <Section title="Boat">
         <BoatNameForm
           initialName={boatName}
           submitLabel="Save"
@@ -35,9 +35,8 @@ export function BoatSection({ boatName }: { boatName: string }) {
     );
   }
   return (
-    <Section>
+    <Section title="Boat">
       <Row
-        icon="sail-boat"
         title={boatName}
         description={ROLE_DESCRIPTIONS[role]}
         trailing={

@@ -40,13 +40,13 @@ describe('on the primary', () => {
 
   test('puts the phones before the join code during a watch', async () => {
     await renderFleetPhone(skipper, '/crew');
-    expect(listHeadings()).toEqual(['Crew', 'Phones', 'Roll call', 'Join code']);
+    expect(listHeadings()).toEqual(['Crew', 'Boat', 'Phones', 'Roll call', 'Join code']);
   });
 
   test('puts the join code first without a watch', async () => {
     skipper.services.watch.stop();
     await renderFleetPhone(skipper, '/crew');
-    expect(listHeadings()).toEqual(['Crew', 'Join code', 'Phones', 'Roll call']);
+    expect(listHeadings()).toEqual(['Crew', 'Boat', 'Join code', 'Phones', 'Roll call']);
   });
 
   test('sends an invitation that can be followed without the link', async () => {
@@ -60,7 +60,7 @@ describe('on the primary', () => {
 describe('on a crew phone', () => {
   test('offers neither the join code nor a roll call', async () => {
     await renderFleetPhone(crew, '/crew');
-    expect(listHeadings()).toEqual(['Crew', 'This phone', 'Phones']);
+    expect(listHeadings()).toEqual(['Crew', 'Boat', 'This phone', 'Phones']);
   });
 
   test('the chart shows the watch without its controls', async () => {

@@ -41,7 +41,7 @@ const NO_WATCH: FollowStatus = {
   icon: 'bell-off-outline',
   tone: 'neutral',
   title: 'No anchor watch is running',
-  body: 'Open Riding Light once the skipper has armed it, so that this phone can ring.',
+  body: 'To be woken, open this app after the skipper has armed.',
 };
 
 const OFFLINE: FollowStatus = {

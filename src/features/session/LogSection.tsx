@@ -1,6 +1,4 @@
 import { memo, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Text } from 'react-native-paper';
 
 import type { Session } from '@core/session/session';
 import { createSessionLog, type LogEntry } from '@core/session/sessionLog';
@@ -39,17 +37,9 @@ export const LogSection = memo(function LogSection({ session, onSelectTime }: Lo
           key={index}
           icon={ENTRY_ICONS[kind].name}
           iconColor={palette[ENTRY_ICONS[kind].color]}
-          title={title}
+          title={`${formatSessionTime(session.summary, timeMs)} · ${title}`}
           description={details.join('\n') || undefined}
-          trailing={
-            <Text
-              variant="labelLarge"
-              maxFontSizeMultiplier={1.3}
-              style={[styles.time, { color: palette.textMuted }]}
-            >
-              {formatSessionTime(session.summary, timeMs)}
-            </Text>
-          }
+          trailing={null}
           onPress={() => onSelectTime(timeMs)}
         />
       ))}
@@ -62,8 +52,4 @@ export const LogSection = memo(function LogSection({ session, onSelectTime }: Lo
       )}
     </Section>
   );
-});
-
-const styles = StyleSheet.create({
-  time: { maxWidth: 72, textAlign: 'right' },
 });

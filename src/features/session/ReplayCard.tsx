@@ -9,7 +9,11 @@ import {
   getReplayFrame,
   getReplayStepMs,
 } from '@core/session/sessionReplay';
-import { isDuringExcursion, listUnalarmedExcursions } from '@core/session/unalarmedExcursions';
+import {
+  hasUnalarmedMaximum,
+  isDuringExcursion,
+  listUnalarmedExcursions,
+} from '@core/session/unalarmedExcursions';
 import { Row } from '@ui/components/Row';
 import { Section } from '@ui/components/Section';
 
@@ -55,11 +59,11 @@ export function ReplayCard({ session, timeMs, onTimeChange }: ReplayCardProps) {
         />
         <PlotLegend session={session} />
       </View>
-      {unalarmedExcursions.length > 0 && (
+      {(unalarmedExcursions.length > 0 || hasUnalarmedMaximum(session)) && (
         <Row
           icon="information-outline"
           title="Why no alarm outside the limit?"
-          description="The alarm waits until a position is confirmed, and Steady GPS adds a margin for jumpy ones. It is also silent while switched off."
+          description="It was one stray position, a jump that Steady GPS smoothed out, or the drag alarm was switched off."
         />
       )}
     </Section>
