@@ -16,7 +16,10 @@ export function addAccountRoutes(app: Express, context: ServerContext): void {
   app.get('/account', async (request, response) => {
     const { userId, deviceId } = await authorizeAccount(context, request, 'free');
     await findRenewal(context, userId);
-    sendJson(response, await getAccount(database, userId, deviceId));
+    const acceptedStores = Object.entries(context.purchaseVerifiers ?? {}).flatMap(
+      ([store, verifier]) => (verifier ? [store] : []),
+    );
+    sendJson(response, { ...(await getAccount(database, userId, deviceId)), acceptedStores });
   });
 
   app.delete('/account', async (request, response) => {

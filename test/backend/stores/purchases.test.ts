@@ -52,6 +52,7 @@ describe('the release entry without store credentials', () => {
       const account = await signIn(server);
       const submission = backend.submitPurchase(account, { ...createDevPurchase(), store });
       await expectRefusal(submission, 409, 'store_not_configured');
+      expect((await backend.getAccount(account)).acceptedStores).toEqual([]);
       await expectRefusal(backend.createBoat(account, { name: 'Tern' }), 402, 'premium_required');
     },
   );
