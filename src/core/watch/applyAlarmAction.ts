@@ -1,20 +1,13 @@
 import {
   isAwaitingAcknowledgement,
+  REPEAT_DELAY_MS,
   SNOOZE_DURATION_MS,
   type Alarm,
-  type AlarmKind,
 } from '../alarms/alarm';
 import { closeAlarm, updateAlarm } from './alarmTransitions';
 import type { AlarmAction } from './watchEvent';
 import { getOpenAlarms } from './watchSelectors';
 import type { WatchState } from './watchState';
-
-/** Delay before an acknowledged alarm whose cause remains sounds again. Other kinds just close. */
-const REPEAT_DELAY_MS: Partial<Record<AlarmKind, number>> = {
-  drag: 2 * 60_000,
-  stale: 10 * 60_000,
-  gps_lost: 10 * 60_000,
-};
 
 function silenceAlarm(state: WatchState, { kind }: Alarm): WatchState {
   const resumeAt = state.clock.nowMs + SNOOZE_DURATION_MS;

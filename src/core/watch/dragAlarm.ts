@@ -1,4 +1,4 @@
-import type { Alarm } from '../alarms/alarm';
+import { DRAG_REPEAT_DISTANCE_M, type Alarm } from '../alarms/alarm';
 import type { Breach } from '../anchor/boundaries';
 import {
   closeAlarm,
@@ -12,9 +12,6 @@ import {
 import { startExcursion } from './excursion';
 import { isBreachConfirmed, isPositionKnown } from './watchSelectors';
 import type { WatchState } from './watchState';
-
-/** An acknowledged drag alarm sounds again once the boat is this much further out. */
-const DRAG_REPEAT_DISTANCE_M = 15;
 
 function shouldResumeOutside(state: WatchState, alarm: Alarm, breach: Breach): boolean {
   if (isResumeDue(state, alarm)) return true;

@@ -87,3 +87,13 @@ test('with the GPS alert off, the status reports stale without a ring', () => {
   expect(watch.rings).toEqual([]);
   expect(watch.getStatus()).toBe('stale');
 });
+
+test('shortening the update interval between two fixes does not ring Stale', () => {
+  const watch = new WatchDriver({ settings: { intervalS: 60 } });
+  watch.sendFixes(1, 10);
+  watch.advanceTime(45);
+
+  watch.dispatch({ type: 'settings', settings: { ...watch.state.settings, intervalS: 2 } });
+
+  expect(watch.rings).toEqual([]);
+});

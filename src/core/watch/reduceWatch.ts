@@ -1,4 +1,5 @@
 import { ALARM_KINDS } from '../alarms/alarm';
+import { getStaleTimeoutMs, type WatchSettings } from '../settings/settings';
 import { closeAlarm } from './alarmTransitions';
 import { applyAdjustment } from './applyAdjustment';
 import { applyAlarmAction } from './applyAlarmAction';
@@ -24,6 +25,16 @@ function applyProviderState(state: WatchState, isProviderOn: boolean): WatchStat
   return { ...state, gps: { ...state.gps, isProviderOn, isConfirmed: false } };
 }
 
+/** A shorter stale timeout counts from now, but never ends later than the previous one. */
+function applySettings(state: WatchState, settings: WatchSettings): WatchState {
+  const { gps, clock } = state;
+  const deadline = Math.min(
+    gps.lastAcceptedAt + getStaleTimeoutMs(state.settings),
+    clock.nowMs + getStaleTimeoutMs(settings),
+  );
+  return { ...state, settings, gps: { ...gps, graceUntil: Math.max(gps.graceUntil, deadline) } };
+}
+
 function stopWatch(state: WatchState): WatchState {
   let next = recordGap(state, 'no_gps', state.gps.lastAcceptedAt);
   for (const kind of ALARM_KINDS) next = closeAlarm(next, kind);
@@ -44,7 +55,7 @@ function applyEvent(state: WatchState, event: WatchEvent): WatchState {
     case 'adjust':
       return applyAdjustment(state, event.setup);
     case 'settings':
-      return { ...state, settings: event.settings };
+      return applySettings(state, event.settings);
     case 'silence':
     case 'acknowledge':
       return applyAlarmAction(state, event);
