@@ -89,6 +89,35 @@ describe('restart', () => {
   });
 });
 
+describe('a suspension, which a clock that is set forward resembles', () => {
+  function createSuspendedWatch() {
+    const watch = new WatchDriver();
+    watch.sendFixes(1, 0);
+    watch.skipTime(3598);
+    watch.advanceTime(1);
+    return watch;
+  }
+
+  test('does not ring if fixes continue', () => {
+    const watch = createSuspendedWatch();
+    watch.sendFixes(60, 0);
+    expect(watch.rings).toEqual([]);
+  });
+
+  test('rings after 15 s if they do not', () => {
+    const watch = createSuspendedWatch();
+    watch.advanceTime(60);
+    expect(watch.rings).toEqual(['gps_lost@3615']);
+  });
+
+  test('rings immediately after a second suspension without a fix', () => {
+    const watch = createSuspendedWatch();
+    watch.skipTime(99);
+    watch.advanceTime(1);
+    expect(watch.rings).toEqual(['gps_lost@3700']);
+  });
+});
+
 describe('gaps', () => {
   test.each([
     ['a GPS outage', 'no_gps', (watch) => watch.advanceTime(299)],

@@ -4,21 +4,15 @@ import { closeAlarm } from './alarmTransitions';
 import { applyAdjustment } from './applyAdjustment';
 import { applyAlarmAction } from './applyAlarmAction';
 import { applyFix } from './applyFix';
-import { applyRestart } from './applyRestart';
 import { applyBatteryReading, evaluateBatteryAlarm } from './batteryAlarm';
 import { evaluateDragAlarm } from './dragAlarm';
 import { evaluateDragWarning } from './dragWarning';
 import { recordGap } from './gaps';
 import { evaluateGpsAlarm } from './gpsAlarm';
-import { advanceClock, type ClockReading } from './watchClock';
+import { advanceTime, applyRestart } from './interruptions';
+import type { ClockReading } from './watchClock';
 import type { WatchEvent } from './watchEvent';
 import type { WatchState } from './watchState';
-
-/** Events arrive every second, so a long interval between two means the process was suspended. */
-function advanceTime(state: WatchState, reading: ClockReading): WatchState {
-  const next = { ...state, clock: advanceClock(state.clock, reading) };
-  return recordGap(next, 'app_stopped', state.clock.nowMs);
-}
 
 function applyProviderState(state: WatchState, isProviderOn: boolean): WatchState {
   if (isProviderOn === state.gps.isProviderOn) return state;
