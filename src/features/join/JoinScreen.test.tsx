@@ -63,7 +63,7 @@ test('an unknown code gets an error and stays in the field', async () => {
 
   await pressButton('Join');
 
-  expect(screen.getByRole('alert')).toHaveTextContent(/code/);
+  expect(screen.getByText(/That code is wrong or has expired/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Join code')).toHaveDisplayValue('WWWWWW');
 });
 
