@@ -5,10 +5,16 @@ import { act, fireEvent, getMockContext, renderRouter, screen } from 'expo-route
 import { ServicesContext } from '@state/servicesContext';
 
 import type { FleetPhone } from '../sync/support/fleet';
+import { findStringsOutsideText } from './stringsOutsideText';
 
 // Compiling the routes with an empty cache is slow, and at import it counts against no test timeout.
 const routeContext = getMockContext('app');
 for (const routePath of routeContext.keys()) routeContext(routePath);
+
+async function flushAndCheckRendering() {
+  await act(() => flushPromises());
+  expect(findStringsOutsideText(screen.root)).toEqual([]);
+}
 
 /**
  * Renders the app's real routes natively over a phone's services, starting at `path`.
@@ -24,11 +30,11 @@ export async function renderFleetPhone(
     initialUrl: path,
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
   });
-  await act(() => flushPromises());
+  await flushAndCheckRendering();
 }
 
 /** Resolves once the requests that the press starts on the in-memory backend have settled. */
 export async function pressButton(name: string | RegExp) {
   fireEvent.press(screen.getByRole('button', { name }));
-  await act(() => flushPromises());
+  await flushAndCheckRendering();
 }

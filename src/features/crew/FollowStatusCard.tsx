@@ -5,13 +5,11 @@ import { formatDuration } from '@core/units/time';
 import { useServices, useServiceState } from '@state/servicesContext';
 import { ActionButton } from '@ui/components/ActionButton';
 import { Icon } from '@ui/components/Icon';
-import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@ui/metrics';
+import { MAX_CONTENT_WIDTH, MAX_TEXT_SCALE, RADIUS, SPACING } from '@ui/metrics';
 import { getToneColors, usePalette } from '@ui/theme';
 
 import { useBoatDistanceText, useFollowStatus } from './followHooks';
 import { MakePrimaryButton } from './MakePrimaryButton';
-
-const MAX_FONT_SCALE = 1.3;
 
 /** Replaces the chart's controls on a crew phone, and says whether that phone will ring. */
 export function FollowStatusCard({ boatName }: { boatName: string }) {
@@ -39,13 +37,17 @@ export function FollowStatusCard({ boatName }: { boatName: string }) {
           <Text
             aria-live="polite"
             variant={isLinkLost ? 'titleLarge' : 'titleMedium'}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE.pinned}
             style={{ color }}
           >
             {isLinkLost ? `${title} for ${statusAge}` : title}
           </Text>
           {detail && (
-            <Text variant="bodyMedium" maxFontSizeMultiplier={MAX_FONT_SCALE} style={{ color }}>
+            <Text
+              variant="bodyMedium"
+              maxFontSizeMultiplier={MAX_TEXT_SCALE.pinned}
+              style={{ color }}
+            >
               {detail}
             </Text>
           )}

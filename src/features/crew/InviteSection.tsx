@@ -9,7 +9,7 @@ import { useServices } from '@state/servicesContext';
 import { ActionButton } from '@ui/components/ActionButton';
 import { Column } from '@ui/components/Column';
 import { Section } from '@ui/components/Section';
-import { RADIUS, SPACING } from '@ui/metrics';
+import { MAX_TEXT_SCALE, RADIUS, SPACING } from '@ui/metrics';
 import { useAppTheme, usePalette } from '@ui/theme';
 
 import { RequestButton } from '../account/RequestButton';
@@ -72,7 +72,7 @@ function Invitation({ boatName, code, expiresAt }: InvitationProps) {
             selectable
             testID="join-code"
             variant="headlineMedium"
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE.prominent}
             style={styles.code}
           >
             {code}

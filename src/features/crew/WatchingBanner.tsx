@@ -2,13 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { Icon } from '@ui/components/Icon';
-import { RADIUS, SPACING } from '@ui/metrics';
+import { MAX_TEXT_SCALE, RADIUS, SPACING } from '@ui/metrics';
 import { usePalette } from '@ui/theme';
 
 import { useBoatDistanceText, useFollowStatus } from './followHooks';
 import { getFollowHeadline } from './followStatus';
-
-const MAX_FONT_SCALE = 1.5;
 
 interface WatchingBannerProps {
   boatName: string;
@@ -34,13 +32,13 @@ export function WatchingBanner({ boatName, showDistance = false }: WatchingBanne
         <Text
           variant="titleSmall"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE.prominent}
           style={{ color }}
         >
           {getFollowHeadline(status, boatName)}
         </Text>
         {showDistance && distanceText && !isLinkLost && (
-          <Text variant="bodyMedium" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text variant="bodyMedium" maxFontSizeMultiplier={MAX_TEXT_SCALE.prominent}>
             {distanceText}
           </Text>
         )}

@@ -4,7 +4,7 @@ import { Text } from 'react-native-paper';
 import { formatSessionDate } from '@core/session/sessionText';
 import { useServices, useServiceState } from '@state/servicesContext';
 import { LogoMark } from '@ui/components/LogoMark';
-import { SPACING } from '@ui/metrics';
+import { MAX_TEXT_SCALE, SPACING } from '@ui/metrics';
 import { usePalette } from '@ui/theme';
 
 export function PaywallHeadline({ isPremium }: { isPremium: boolean }) {
@@ -17,7 +17,11 @@ export function PaywallHeadline({ isPremium }: { isPremium: boolean }) {
     <View style={styles.headline}>
       <LogoMark size={64} />
       <View aria-live="polite" style={styles.text}>
-        <Text role="heading" variant="headlineSmall" maxFontSizeMultiplier={1.5}>
+        <Text
+          role="heading"
+          variant="headlineSmall"
+          maxFontSizeMultiplier={MAX_TEXT_SCALE.prominent}
+        >
           {isPremium ? 'You have Premium' : 'Wake the whole crew'}
         </Text>
         <Text variant="bodyMedium" style={{ color: palette.textMuted }}>

@@ -5,6 +5,7 @@ import { formatOffer } from '@core/premium/offer';
 import { useServices, useServiceState } from '@state/servicesContext';
 import { ActionButton } from '@ui/components/ActionButton';
 import { Notice } from '@ui/components/Notice';
+import { MAX_TEXT_SCALE } from '@ui/metrics';
 import { usePalette } from '@ui/theme';
 
 import { describeOutcome, STORE_DETAILS } from './paywallTexts';
@@ -27,7 +28,7 @@ function SubscribeButton({ checkout }: { checkout: Checkout }) {
     <>
       <Text
         variant="bodyMedium"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE.pinned}
         style={[styles.price, { color: palette.textMuted }]}
       >
         {offer && <Text variant="titleMedium">{formatOffer(offer)}</Text>}

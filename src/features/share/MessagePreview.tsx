@@ -6,11 +6,9 @@ import { createPositionMessage } from '@core/share/shareMessage';
 import { MiniChart } from '@features/chart/MiniChart';
 import { ActionButton } from '@ui/components/ActionButton';
 import { Section } from '@ui/components/Section';
-import { RADIUS, SPACING } from '@ui/metrics';
+import { MAX_TEXT_SCALE, RADIUS, SPACING } from '@ui/metrics';
 
 const THUMBNAIL_SIZE = 72;
-/** A longitude cannot wrap, and must fit beside the thumbnail on a 320-point screen. */
-const MAX_FONT_SCALE = 1.5;
 
 interface MessagePreviewProps {
   boatName: string;
@@ -24,7 +22,11 @@ export function MessagePreview({ boatName, setup, onSendPosition }: MessagePrevi
       <View style={styles.content}>
         <View style={styles.preview}>
           <MiniChart scene={{ setup, boat: null, track: [], nowMs: 0 }} style={styles.thumbnail} />
-          <Text variant="bodyLarge" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.message}>
+          <Text
+            variant="bodyLarge"
+            maxFontSizeMultiplier={MAX_TEXT_SCALE.prominent}
+            style={styles.message}
+          >
             {createPositionMessage(boatName, setup.anchor)}
           </Text>
         </View>
