@@ -138,3 +138,14 @@ test('a crew phone can grant the permission that it needs to be woken', async ({
 
   await expect(getMemberRow(phone, 'Forepeak')).toContainText('Can be woken');
 });
+
+test('the crew are told when the skipper switches the drag alarm off', async ({
+  phone,
+  secondPhone,
+}) => {
+  await phone.openTab('Settings');
+  await phone.page.getByRole('switch', { name: 'Drag alarm' }).click();
+  await phone.getButton('Switch off').click();
+
+  await expect(getFollowStatus(secondPhone)).toContainText('The boat’s drag alarm is off');
+});

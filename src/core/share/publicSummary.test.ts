@@ -33,6 +33,11 @@ test.each([
   expect(createPublicSummary(status, 0).explanation).toContain(expectedText);
 });
 
+test('says when the drag alert is switched off', () => {
+  const summary = createPublicSummary(createStatus({ isDragAlertOff: true }), 0);
+  expect(summary.explanation).toContain('switched the drag alarm off');
+});
+
 test('no status is armed or current from its expiry age on', () => {
   const statusArbitrary = fc.record({
     state: fc.constantFrom('idle', 'armed', 'alarm', 'stale', 'ended'),

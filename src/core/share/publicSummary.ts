@@ -20,7 +20,7 @@ export interface PublicSummary {
 
 const EXPLANATIONS: Record<Exclude<PublicState, 'alarm'>, string> = {
   starting: 'The watch has started and is waiting for a good GPS position.',
-  armed: 'The watch is on, with no drag alarm.',
+  armed: 'The watch is on, and all is quiet.',
   warning: 'The anchor may be dragging. The boat has moved in a way that a swing doesn’t explain.',
   stale: 'The boat has no accurate GPS position. It may have moved since it was last seen.',
   link_lost: 'The boat has gone quiet. It may have no signal, and it may have moved since.',
@@ -45,6 +45,14 @@ function explainAlarm({ alarms }: WatchSnapshot, isPositionCurrent: boolean): st
     : 'The boat left its safe area and is back inside.';
 }
 
+function explainState(state: PublicState, snapshot: WatchSnapshot, isPositionCurrent: boolean) {
+  if (state === 'alarm') return explainAlarm(snapshot, isPositionCurrent);
+  if (state === 'armed' && snapshot.isDragAlertOff) {
+    return 'The position is live, but the skipper has switched the drag alarm off.';
+  }
+  return EXPLANATIONS[state];
+}
+
 /** Summarizes `status` as it stands `ageMs` after it reached the server. */
 export function createPublicSummary(status: LiveStatus, ageMs: number): PublicSummary {
   const snapshot = restoreWatchSnapshot(status, ageMs);
@@ -53,8 +61,7 @@ export function createPublicSummary(status: LiveStatus, ageMs: number): PublicSu
     snapshot.fix !== null &&
     ageMs < getExpiryAgeMs(status) &&
     isFixCurrent(snapshot, MAX_FIX_AGE_MS);
-  const explanation =
-    state === 'alarm' ? explainAlarm(snapshot, isPositionCurrent) : EXPLANATIONS[state];
+  const explanation = explainState(state, snapshot, isPositionCurrent);
   return { state, explanation, snapshot, isPositionCurrent };
 }
 

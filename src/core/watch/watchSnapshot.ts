@@ -19,6 +19,8 @@ export interface WatchSnapshot {
   batteryPct: number | null;
   /** Open alarms in descending priority. */
   alarms: Alarm[];
+  /** With the primary's drag alert off, no phone rings for a drag. */
+  isDragAlertOff?: boolean;
   motion?: Motion;
   /** Speed away from the anchor. Null unless `motion` is `moving` and the speed can be measured. */
   driftSpeedMPerS?: number | null;
@@ -37,6 +39,7 @@ export function createWatchSnapshot(state: WatchState): WatchSnapshot {
     accuracyM: state.latestFix?.accuracyM ?? null,
     batteryPct: state.battery.pct,
     alarms: getOpenAlarms(state),
+    isDragAlertOff: !state.settings.alertDrag,
     motion: getMotion(state),
     driftSpeedMPerS: getDriftSpeedMPerS(state),
     steadyMarginM: getSteadyMarginM(state),

@@ -51,6 +51,7 @@ export const liveStatusSchema = z.object({
     .array(alarmSchema.extend({ id: idSchema }))
     .max(ALARM_KINDS.length)
     .optional(),
+  isDragAlertOff: z.boolean().optional(),
   motion: z.enum(MOTIONS).optional(),
   driftSpeedMPerS: z.number().nullable().optional(),
   steadyMarginM: z.number().nullable().optional(),

@@ -43,6 +43,7 @@ export function restoreWatchSnapshot(live: LiveStatus, ageMs: number): WatchSnap
     accuracyM: live.latestAccuracyM ?? live.accuracyM,
     batteryPct: live.batteryPct,
     alarms: live.alarms ?? [],
+    isDragAlertOff: live.isDragAlertOff,
     motion: live.motion,
     driftSpeedMPerS: live.driftSpeedMPerS,
     steadyMarginM: live.steadyMarginM,

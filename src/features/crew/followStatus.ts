@@ -7,7 +7,7 @@ import type { Tone } from '@ui/theme';
 
 /** Whether this phone would ring for its boat and, if not, the most important reason. */
 export interface FollowStatus extends AlertText {
-  kind: 'link_lost' | 'off_watch' | 'not_permitted' | 'no_watch' | 'ready';
+  kind: 'link_lost' | 'off_watch' | 'not_permitted' | 'drag_alert_off' | 'no_watch' | 'ready';
   icon: IconName;
   tone: Tone;
 }
@@ -34,6 +34,14 @@ const NOT_PERMITTED: FollowStatus = {
   tone: 'caution',
   title: 'This phone can’t wake you',
   body: 'One of its settings stops it from ringing while locked.',
+};
+
+const DRAG_ALERT_OFF: FollowStatus = {
+  kind: 'drag_alert_off',
+  icon: 'bell-off-outline',
+  tone: 'caution',
+  title: 'The boat’s drag alarm is off',
+  body: 'No phone rings for a drag until the skipper switches it on.',
 };
 
 const NO_WATCH: FollowStatus = {
@@ -72,6 +80,7 @@ export function getFollowStatus(
   }
   if (isOffWatch) return OFF_WATCH;
   if (blockingCheck) return NOT_PERMITTED;
+  if (snapshot.isDragAlertOff) return DRAG_ALERT_OFF;
   // The safe colour would read as "holding" beside an alarm or a stale position.
   return snapshot.status === 'armed' ? READY : { ...READY, tone: 'neutral' };
 }

@@ -19,8 +19,9 @@ const HEARTBEAT_INTERVAL_MS = 14_000;
 const OFFLINE_FAILURE_COUNT = 2;
 
 /** The values whose change is written without waiting for the heartbeat. */
-function listTrackedValues({ status, setup, fix, accuracyM, alarms }: WatchSnapshot): unknown[] {
-  return [status, setup, fix, accuracyM, ...alarms];
+function listTrackedValues(snapshot: WatchSnapshot): unknown[] {
+  const { status, setup, fix, accuracyM, isDragAlertOff, alarms } = snapshot;
+  return [status, setup, fix, accuracyM, isDragAlertOff, ...alarms];
 }
 
 /** Writes the primary's status. Each attempt sends the current one, so none is ever queued. */
