@@ -1,13 +1,13 @@
-import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import type { ChartMarker, ChartScene } from '@core/chart/scene';
+import type { ChartScene } from '@core/chart/scene';
 import { getFadeTimeMs } from '@core/chart/trackShapes';
 import { createWatchBoat } from '@core/chart/watchBoat';
 import { getStaleTimeoutMs } from '@core/settings/settings';
 import { useServices, useServiceState, useSettings } from '@state/servicesContext';
 
 import { useDisplayedWatch } from '../watch/useDisplayedWatch';
+import { useChartMarkers } from './useChartMarkers';
 
 /** Returns the same reference for as long as `value` stays shallowly equal. */
 function useStableReference<Value>(value: Value): Value {
@@ -26,14 +26,7 @@ export function useLiveScene(): ChartScene {
   const watchTrack = useServiceState(liveTrack.store, (state) => state.fixes);
   const approachTrack = useServiceState(anchorDraft.approach.store, (state) => state.track);
   const fix = useServiceState(position.store, (state) => state.fix);
-  const offeredAnchor = useServiceState(anchorDraft.anchorOffer.store, (state) => state.anchor);
-  const markers = useMemo<ChartMarker[]>(
-    () =>
-      offeredAnchor
-        ? [{ id: 'offered-anchor', kind: 'suggested_anchor', position: offeredAnchor }]
-        : [],
-    [offeredAnchor],
-  );
+  const markers = useChartMarkers(watch?.fix ?? null);
   const boat = useStableReference(
     watch
       ? createWatchBoat(watch, getStaleTimeoutMs(settings))

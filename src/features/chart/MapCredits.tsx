@@ -1,12 +1,12 @@
 import { memo, useState } from 'react';
-import { Linking, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { runGuarded } from '@core/runtime/runGuarded';
 import type { MapCredit } from '@ports/baseMap';
 import { ActionButton } from '@ui/components/ActionButton';
 import { Icon } from '@ui/components/Icon';
-import { PRESSED_OPACITY, RADIUS, SPACING, TOUCH_TARGET } from '@ui/metrics';
+import { MAX_TEXT_SCALE, PRESSED_OPACITY, RADIUS, SPACING, TOUCH_TARGET } from '@ui/metrics';
+import { openUrl } from '@ui/openUrl';
 import { usePalette } from '@ui/theme';
 
 /** Always shows the first credit. A press lists all of them as links. */
@@ -20,12 +20,7 @@ export const MapCredits = memo(function MapCredits({ credits }: { credits: MapCr
       {isExpanded && (
         <View style={[styles.links, surfaceStyle]}>
           {credits.map(({ label, url }) => (
-            <ActionButton
-              key={url}
-              variant="text"
-              label={label}
-              onPress={() => void runGuarded('Linking.openURL', () => Linking.openURL(url))}
-            />
+            <ActionButton key={url} variant="text" label={label} onPress={() => openUrl(url)} />
           ))}
         </View>
       )}
@@ -37,7 +32,9 @@ export const MapCredits = memo(function MapCredits({ credits }: { credits: MapCr
         style={({ pressed }) => [styles.target, pressed && { opacity: PRESSED_OPACITY }]}
       >
         <View style={[styles.pill, surfaceStyle]}>
-          <Text variant="labelSmall">{firstCredit.label}</Text>
+          <Text variant="labelSmall" maxFontSizeMultiplier={MAX_TEXT_SCALE.pinned}>
+            {firstCredit.label}
+          </Text>
           <Icon name="information-outline" size={14} />
         </View>
       </Pressable>

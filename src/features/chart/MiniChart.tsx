@@ -1,6 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import type { Size } from '@core/chart/camera';
+import type { Insets, Size } from '@core/chart/camera';
 import { getChartPalette } from '@core/chart/chartPalette';
 import { createChartShapes } from '@core/chart/chartShapes';
 import { fitCamera } from '@core/chart/fitCamera';
@@ -16,19 +16,21 @@ interface MiniChartProps {
   scene: ChartScene;
   /** Without a label the chart is decorative. */
   label?: string;
+  /** The edges that the circle, the boat and the track keep clear of. */
+  insets?: Insets;
   /** Sets the size. Without it the chart fills its parent. */
   style?: StyleProp<ViewStyle>;
 }
 
 /** A still chart with no base map, fitted to the circle, the boat and the whole track. */
-export function MiniChart({ scene, label, style = styles.fill }: MiniChartProps) {
+export function MiniChart({ scene, label, insets, style = styles.fill }: MiniChartProps) {
   const { units, accuracyThresholdM } = useSettings();
   const palette = getChartPalette(useAppTheme().name);
   const { size, handleLayout } = useLayoutSize();
 
   function createShapes(chartSize: Size) {
     const positions = scene.track.filter(({ accuracyM }) => accuracyM <= accuracyThresholdM);
-    const viewport = { ...fitCamera(scene, chartSize, { positions }), ...chartSize };
+    const viewport = { ...fitCamera(scene, chartSize, { insets, positions }), ...chartSize };
     return createChartShapes(scene, viewport, { palette, units, accuracyThresholdM });
   }
 

@@ -1,9 +1,10 @@
 import { useIsFocused } from 'expo-router';
 import { useRef, useState } from 'react';
-import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenHiddenContext, useServices, useServiceState } from '@state/servicesContext';
+import { HintedScrollView } from '@ui/components/HintedScrollView';
 import { MAX_CONTENT_WIDTH, SPACING, TOUCH_TARGET } from '@ui/metrics';
 
 import { AnchorActions } from '../anchor/AnchorActions';
@@ -41,6 +42,7 @@ function LiveChart(props: Omit<ChartProps, 'scene'>) {
 function WatchLayout() {
   const followedBoatName = useFollowedBoatName();
   const isEditing = useServiceState(useServices().anchorDraft.store, ({ draft }) => draft !== null);
+  const isOwner = useServiceState(useServices().boat.store, (state) => state.isOwner);
   const chartRef = useRef<ChartController>(null);
   const [showHeatmap, setShowHeatmap] = useState(false);
   const safeAreaTop = useSafeAreaInsets().top;
@@ -63,8 +65,7 @@ function WatchLayout() {
             onPress={() => Keyboard.dismiss()}
           />
         </View>
-        <ScrollView
-          alwaysBounceVertical={false}
+        <HintedScrollView
           onLayout={header.handleLayout}
           style={[styles.header, { marginTop: safeAreaTop }]}
           contentContainerStyle={styles.headerContent}
@@ -80,7 +81,7 @@ function WatchLayout() {
               <WatchNotices />
             </>
           )}
-        </ScrollView>
+        </HintedScrollView>
         <View style={styles.railArea}>
           {isEditing ? (
             <DraftRail chartRef={chartRef} />
@@ -91,7 +92,7 @@ function WatchLayout() {
               onToggleHeatmap={() => setShowHeatmap(!showHeatmap)}
             >
               <ReadinessButton />
-              {!followedBoatName && <ShareButton />}
+              {(!followedBoatName || isOwner) && <ShareButton />}
             </WatchRail>
           )}
         </View>
@@ -115,7 +116,6 @@ export function WatchScreen() {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: {
-    flexGrow: 0,
     alignSelf: 'center',
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
