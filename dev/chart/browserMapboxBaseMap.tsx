@@ -2,7 +2,8 @@ import type { Map as MapLibreMap } from 'maplibre-gl';
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 
 import { getMapZoom } from '@core/chart/camera';
-import { createMapboxStyle, MAPBOX_CREDITS, type MapboxOptions } from '@lib/map/mapboxStyle';
+import { MAPBOX_CREDITS, type MapboxOptions } from '@core/chart/mapboxTiles';
+import { createMapboxStyle } from '@lib/map/mapboxStyle';
 import type { BaseMap, TilesProps } from '@ports/baseMap';
 
 /** The phone's Mapbox style, drawn by MapLibre GL JS because the native library has no web build. */

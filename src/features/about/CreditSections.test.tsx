@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { MAPBOX_CREDITS } from '@lib/map/mapboxStyle';
+import { MAPBOX_CREDITS } from '@core/chart/mapboxTiles';
 
 import { renderScreen } from '../../../test/support/renderScreen';
 import { MapCreditsSection } from './CreditSections';

@@ -3,10 +3,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect, useMemo } from 'react';
 
 import { getMapZoom } from '@core/chart/camera';
+import { MAPBOX_CREDITS, type MapboxOptions } from '@core/chart/mapboxTiles';
 import { runGuarded } from '@core/runtime/runGuarded';
 import type { BaseMap, TilesProps } from '@ports/baseMap';
 
-import { createMapboxStyle, MAPBOX_CREDITS, type MapboxOptions } from './mapboxStyle';
+import { createMapboxStyle } from './mapboxStyle';
 import { clearExpiredTiles } from './tileCache';
 
 /** The chart owns the gestures and draws north, scale and credits itself. */

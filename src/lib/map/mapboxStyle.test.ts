@@ -1,4 +1,6 @@
-import { createMapboxStyle, getTileSource } from './mapboxStyle';
+import { getTileSource } from '@core/chart/mapboxTiles';
+
+import { createMapboxStyle } from './mapboxStyle';
 
 const OPTIONS = { accessToken: 'pk.test' };
 

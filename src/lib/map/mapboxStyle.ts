@@ -1,8 +1,6 @@
 import { getTileSource, MAX_TILE_ZOOM, type MapboxOptions } from '@core/chart/mapboxTiles';
 import type { MapView } from '@core/settings/settings';
 
-export { getTileSource, MAPBOX_CREDITS, type MapboxOptions } from '@core/chart/mapboxTiles';
-
 /** A local MapLibre style, which loads without a network and then shows whatever tiles are cached. */
 export function createMapboxStyle(options: MapboxOptions, view: MapView, backgroundColor: string) {
   const { urlTemplate, tileSize } = getTileSource(options, view);

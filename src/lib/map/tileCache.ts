@@ -1,8 +1,7 @@
 import { OfflineManager } from '@maplibre/maplibre-react-native';
 
+import { getTileSource, type MapboxOptions } from '@core/chart/mapboxTiles';
 import type { KeyValueStore } from '@ports/storage';
-
-import { getTileSource, type MapboxOptions } from './mapboxStyle';
 
 const CLEARED_AT_KEY = 'map/tileCacheClearedAt';
 /** Mapbox limits how long a device may keep tiles. */
