@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Offer } from '@core/premium/offer';
 import { Emitter } from '@core/runtime/emitter';
+import { DAY_MS } from '@core/units/time';
 import { BillingError, type Billing, type Plan, type Transaction } from '@ports/billing';
 import type { Clock } from '@ports/time';
 
@@ -9,7 +10,7 @@ import type { FakePhone } from '../phone/fakePhone';
 import { formatDevReceipt, type DevPurchase } from './devReceipt';
 
 const OFFER: Offer = { price: '£19.99', periodUnit: 'year', periodCount: 1 };
-const PERIOD_MS = 365 * 24 * 3_600_000;
+const PERIOD_MS = 365 * DAY_MS;
 
 export type PaymentOutcome = 'purchased' | 'cancelled' | 'pending' | 'failed';
 

@@ -2,12 +2,12 @@ import { z } from 'zod';
 
 import { anchorSetupSchema } from '@core/anchor/anchorSetup';
 import { watchSettingsSchema } from '@core/settings/settings';
+import { DAY_MS } from '@core/units/time';
 
 import { InputError } from './inputError';
 
 /** The replay ticks once for each second, so a mistyped time must not run for hours. */
 const MAX_DURATION_DAYS = 366;
-const DAY_MS = 86_400_000;
 
 const setupShape = anchorSetupSchema.shape;
 const timedSchema = z.object({ t: z.number() });

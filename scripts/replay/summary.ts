@@ -1,9 +1,7 @@
-import { formatDuration } from '@core/units/time';
+import { formatDuration, HOUR_MS } from '@core/units/time';
 
 import type { Night } from './night';
 import type { NightResult } from './replayNight';
-
-const HOUR_MS = 3_600_000;
 
 export function formatSummary(night: Night, result: NightResult): string {
   const { radiusM, bufferM, maxDistanceM, rings, anchorEstimate } = result;

@@ -1,5 +1,6 @@
 import { createTransport, type Transporter } from 'nodemailer';
 
+import { MINUTE_MS } from '@core/units/time';
 import { SIGN_IN_CODE_LIFETIME_MS } from '@core/wire/account';
 import { RefusalError } from '@core/wire/refusal';
 
@@ -26,7 +27,7 @@ export async function sendSignInMail(context: ServerContext, email: string, code
       text: [
         `Your sign-in code is ${code}`,
         '',
-        `It works once, within ${SIGN_IN_CODE_LIFETIME_MS / 60_000} minutes.`,
+        `It works once, within ${SIGN_IN_CODE_LIFETIME_MS / MINUTE_MS} minutes.`,
         'If you did not ask for it, you can ignore this e-mail.',
       ].join('\n'),
     });

@@ -1,7 +1,9 @@
+import { MINUTE_MS } from '@core/units/time';
+
 import type { ServerContext } from '../context';
 import { describeError } from '../logging';
 
-const CLEANUP_INTERVAL_MS = 10 * 60_000;
+const CLEANUP_INTERVAL_MS = 10 * MINUTE_MS;
 
 // A former crew device is kept for 90 days, so that it can learn why it lost access.
 const DELETE_EXPIRED_ROWS = `

@@ -1,4 +1,6 @@
-const RENEWAL_MARGIN_MS = 3_600_000;
+import { HOUR_MS } from '@core/units/time';
+
+const RENEWAL_MARGIN_MS = HOUR_MS;
 
 /**
  * Reconciles a store's status with its expiry time. A revoked purchase can keep a future expiry,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { boundarySchema } from '../anchor/boundaries';
+import { MINUTE_MS } from '../units/time';
 
 /** Kinds raised by the watch, in descending priority. */
 export const ALARM_KINDS = [
@@ -19,9 +20,9 @@ export const SNOOZE_DURATION_MS = 60_000;
 
 /** Delay before an acknowledged alarm whose cause remains sounds again. Other kinds never do. */
 export const REPEAT_DELAY_MS: Partial<Record<AlertKind, number>> = {
-  drag: 2 * 60_000,
-  stale: 10 * 60_000,
-  gps_lost: 10 * 60_000,
+  drag: 2 * MINUTE_MS,
+  stale: 10 * MINUTE_MS,
+  gps_lost: 10 * MINUTE_MS,
 };
 
 /** An acknowledged drag alarm sounds again once the boat is this much further out. */

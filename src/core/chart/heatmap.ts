@@ -1,4 +1,5 @@
 import { convertFromMetres, formatDistance, type UnitSystem } from '../units/length';
+import { HOUR_MS } from '../units/time';
 import type { Fix } from '../watch/fix';
 import { projectPosition, type Point, type Viewport } from './camera';
 import type { ChartPalette } from './chartPalette';
@@ -13,7 +14,7 @@ const ROW_SPACING = 10.4;
 const HEXAGON_PATH = 'm0 -6.4l5.5 3.2v6.4l-5.5 3.2l-5.5 -3.2v-6.4z';
 /** Packs row and column into one number, which is faster as a map key than a string. */
 const ROW_KEY_STRIDE = 2 ** 20;
-const CHUNK_DURATION_MS = 60 * 60_000;
+const CHUNK_DURATION_MS = HOUR_MS;
 
 interface HeatCell extends Point {
   fixCount: number;

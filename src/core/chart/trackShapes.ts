@@ -1,9 +1,9 @@
+import { MINUTE_MS } from '../units/time';
 import { projectPosition, type Point, type Viewport } from './camera';
 import type { ChartPalette } from './chartPalette';
 import { createPath, formatPoint, type Shape } from './shapes';
 import { ChunkCache } from './trackChunks';
 
-const MINUTE_MS = 60_000;
 const AGE_BANDS = [
   { maxAgeMs: 3 * MINUTE_MS, strokeOpacity: 0.95, strokeWidth: 2 },
   { maxAgeMs: 10 * MINUTE_MS, strokeOpacity: 0.65, strokeWidth: 1.75 },

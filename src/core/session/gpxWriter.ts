@@ -2,6 +2,7 @@ import XmlBuilder from 'fast-xml-builder';
 
 import { normalizeLongitude } from '../geo/geodesy';
 import type { Position } from '../geo/position';
+import { formatTimestamp, MINUTE_MS } from '../units/time';
 import type { Fix } from '../watch/fix';
 import { getSessionTitle, type Session } from './session';
 
@@ -13,7 +14,7 @@ const GPX_HEADER =
   ' xmlns:rl="urn:riding-light:gpx:1">';
 
 /** A longer time without a fix starts a new segment, so that plotters draw no line across it. */
-const SEGMENT_TIMEOUT_MS = 5 * 60_000;
+const SEGMENT_TIMEOUT_MS = 5 * MINUTE_MS;
 const COORDINATE_DIGIT_COUNT = 6;
 const MAX_FILE_NAME_WORD_COUNT = 6;
 
@@ -24,10 +25,6 @@ const xmlBuilder = new XmlBuilder({
   tagValueProcessor: (_, text) => String(text).replace(NON_XML_CHARACTERS, ' '),
 });
 
-function formatTime(epochMs: number): string {
-  return new Date(epochMs).toISOString();
-}
-
 /** GPX forbids exponents and a longitude of exactly 180. */
 function formatCoordinates({ lat, lon }: Position): string {
   const roundedLon = normalizeLongitude(Number(lon.toFixed(COORDINATE_DIGIT_COUNT)));
@@ -36,7 +33,7 @@ function formatCoordinates({ lat, lon }: Position): string {
 
 function formatTrackPoint(fix: Fix): string {
   const extensions = `<extensions><rl:accuracy>${fix.accuracyM}</rl:accuracy></extensions>`;
-  return `<trkpt ${formatCoordinates(fix)}><time>${formatTime(fix.t)}</time>${extensions}</trkpt>\n`;
+  return `<trkpt ${formatCoordinates(fix)}><time>${formatTimestamp(fix.t)}</time>${extensions}</trkpt>\n`;
 }
 
 /** Builds GPX 1.1 in batches, so that exporting a long track never blocks a running watch. */
@@ -62,7 +59,7 @@ export class GpxWriter {
     const labels = { name: getSessionTitle(notes, summary), desc: notes.note || undefined };
     return [
       GPX_HEADER,
-      xmlBuilder.build({ metadata: { ...labels, time: formatTime(summary.startedAt) } }),
+      xmlBuilder.build({ metadata: { ...labels, time: formatTimestamp(summary.startedAt) } }),
       `<wpt ${formatCoordinates(summary.setup.anchor)}><name>Anchor</name><sym>Anchor</sym></wpt>`,
       `<trk>${xmlBuilder.build(labels)}<trkseg>`,
       `${this.batches.join('')}</trkseg></trk>`,

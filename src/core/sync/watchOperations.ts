@@ -1,8 +1,8 @@
 import { getSwingCircle } from '../anchor/swingCircle';
+import { formatTimestamp } from '../units/time';
 import { getWatchStatus } from '../watch/watchSelectors';
 import type { WatchState } from '../watch/watchState';
 import { createAlarmEvent } from '../wire/alarmEvent';
-import { formatTimestamp } from '../wire/fields';
 import type { AnchorSession } from '../wire/session';
 import type { SyncOperation } from './syncOperation';
 

@@ -1,7 +1,8 @@
+import { DAY_MS } from '../units/time';
 import type { Fix } from '../watch/fix';
 
 export const TRACK_INTERVAL_MS = 10_000;
-export const LIVE_TRACK_WINDOW_MS = 24 * 60 * 60_000;
+export const LIVE_TRACK_WINDOW_MS = DAY_MS;
 
 /**
  * A track keeps the first fix of each 10 s interval. The intervals are fixed, because a minimum

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
+import { MINUTE_MS } from '../units/time';
 import { boatSchema } from './boat';
 import { idSchema, nameSchema, stripSeparators, timestampSchema } from './fields';
 import { purchaseRequestSchema } from './purchase';
 
 export const SIGN_IN_CODE_LENGTH = 6;
-export const SIGN_IN_CODE_LIFETIME_MS = 10 * 60_000;
+export const SIGN_IN_CODE_LIFETIME_MS = 10 * MINUTE_MS;
 export const MAX_SIGN_IN_ATTEMPT_COUNT = 5;
 
 const EMAIL_MESSAGE = 'Enter an e-mail address, such as name@example.com.';

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { alarmKindSchema, type Alarm } from '../alarms/alarm';
-import { countSchema, formatTimestamp, idSchema, lengthSchema, timestampSchema } from './fields';
+import { formatTimestamp } from '../units/time';
+import { countSchema, idSchema, lengthSchema, timestampSchema } from './fields';
 import { liveStatusSchema } from './live';
 
 export const alarmEventSchema = z.object({

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 
 import { anchorSetupSchema } from '../anchor/anchorSetup';
+import { DAY_MS } from '../units/time';
 import { idSchema, nameSchema, stripSeparators, timestampSchema } from './fields';
 
 /** Omits the look-alikes 0/O/Q, 1/I/L, 2/Z, 5/S, 8/B and U/V. */
 export const JOIN_CODE_ALPHABET = '34679ACDEFGHJKMNPRTWXY';
 export const JOIN_CODE_LENGTH = 6;
-export const JOIN_CODE_LIFETIME_MS = 24 * 3_600_000;
+export const JOIN_CODE_LIFETIME_MS = DAY_MS;
 
 const JOIN_CODE_MESSAGE = 'Enter the six characters shown on the skipper’s phone.';
 

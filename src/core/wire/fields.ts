@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { formatTimestamp } from '../units/time';
+
 export const MAX_NAME_LENGTH = 60;
 const MAX_TIMESTAMP_MS = Date.UTC(9999, 0);
 
@@ -25,10 +27,6 @@ export const nameSchema = z
   .min(1, 'Enter a name.')
   .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`)
   .refine((name) => !name.includes('\0'), 'The name has a character that can’t be saved.');
-
-export function formatTimestamp(epochMs: number): string {
-  return new Date(epochMs).toISOString();
-}
 
 /** Removes the spaces and dashes that people type or paste inside a code. */
 export function stripSeparators(code: string): string {

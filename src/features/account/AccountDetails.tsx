@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { formatSessionDate } from '@core/session/sessionText';
+import { formatDate } from '@core/units/time';
 import type { User } from '@core/wire/account';
 import { useServices, useServiceState } from '@state/servicesContext';
 import { Column } from '@ui/components/Column';
@@ -27,7 +27,7 @@ const DELETION_CONFIRMATION = {
 
 function describePlan({ premiumUntil }: User, isPremium: boolean): string {
   if (!premiumUntil) return 'See what Premium adds';
-  const date = formatSessionDate(Date.parse(premiumUntil));
+  const date = formatDate(Date.parse(premiumUntil));
   return isPremium ? `Paid until ${date}` : `Premium ended on ${date}`;
 }
 

@@ -9,9 +9,9 @@ import {
   getSessionStatus,
   type SessionSummary,
 } from '@core/session/sessionSummary';
-import { formatAlarmCount, formatSessionDate } from '@core/session/sessionText';
+import { formatAlarmCount } from '@core/session/sessionText';
 import { formatDistance } from '@core/units/length';
-import { formatClockTime, formatDuration } from '@core/units/time';
+import { formatClockTime, formatDate, formatDuration } from '@core/units/time';
 import { useSettings } from '@state/servicesContext';
 import { Icon, type IconName } from '@ui/components/Icon';
 import { RADIUS, SPACING } from '@ui/metrics';
@@ -65,7 +65,7 @@ export const SessionCard = memo(function SessionCard({ entry }: { entry: Session
       <View style={styles.content}>
         <View style={[styles.line, styles.dateLine]}>
           <Text variant="bodyMedium" style={{ color: palette.textMuted }}>
-            {formatSessionDate(startedAt)} · {formatClockTime(startedAt)}
+            {formatDate(startedAt)} · {formatClockTime(startedAt)}
           </Text>
           {status && status !== 'ended' && <SessionBadge status={status} />}
         </View>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { formatSessionDate } from '@core/session/sessionText';
+import { formatDate } from '@core/units/time';
 import { useServices, useServiceState } from '@state/servicesContext';
 import { LogoMark } from '@ui/components/LogoMark';
 import { MAX_TEXT_SCALE, SPACING } from '@ui/metrics';
@@ -26,7 +26,7 @@ export function PaywallHeadline({ isPremium }: { isPremium: boolean }) {
         </Text>
         <Text variant="bodyMedium" style={{ color: palette.textMuted }}>
           {isPremium && premiumUntil
-            ? `Paid until ${formatSessionDate(Date.parse(premiumUntil))}.`
+            ? `Paid until ${formatDate(Date.parse(premiumUntil))}.`
             : 'One plan covers the boat.'}
         </Text>
       </View>

@@ -2,10 +2,10 @@ import { memo } from 'react';
 
 import { getSwingCircle } from '@core/anchor/swingCircle';
 import type { SessionSummary } from '@core/session/sessionSummary';
-import { formatSessionDate } from '@core/session/sessionText';
 import { formatPosition } from '@core/units/angle';
 import { formatRadius, getLengthUnit } from '@core/units/length';
 import { createLengthInput, formatLengthInput } from '@core/units/lengthInput';
+import { formatDate } from '@core/units/time';
 import { useSettings } from '@state/servicesContext';
 import { Row } from '@ui/components/Row';
 import { Section } from '@ui/components/Section';
@@ -28,7 +28,7 @@ export const AnchorageSection = memo(function AnchorageSection({
       <Row
         icon="anchor"
         title={formatPosition(anchor)}
-        description={formatSessionDate(summary.startedAt)}
+        description={formatDate(summary.startedAt)}
       />
       <Row
         icon="link-variant"

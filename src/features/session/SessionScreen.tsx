@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
 import type { Session } from '@core/session/session';
-import { formatSessionDate } from '@core/session/sessionText';
+import { formatDate } from '@core/units/time';
 import { RoundButton } from '@ui/components/RoundButton';
 import { Row } from '@ui/components/Row';
 import { Screen } from '@ui/components/Screen';
@@ -38,7 +38,7 @@ function SessionDetail({ session }: { session: Session }) {
 
   return (
     <Screen
-      title={notes.name || formatSessionDate(summary.startedAt)}
+      title={notes.name || formatDate(summary.startedAt)}
       isScrollable={false}
       headerActions={
         <RoundButton

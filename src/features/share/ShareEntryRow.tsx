@@ -1,9 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatSessionDate } from '@core/session/sessionText';
 import type { ShareEntry } from '@core/share/shareList';
-import { formatClockTime } from '@core/units/time';
+import { formatClockTime, formatDate } from '@core/units/time';
 import type { ShareLink } from '@core/wire/share';
 import { useDisplayedWatch } from '@features/watch/useDisplayedWatch';
 import { useServices, useServiceState } from '@state/servicesContext';
@@ -23,7 +22,7 @@ function EntryLayout({ children, ...rowProps }: RowProps & { children?: ReactNod
 
 function describeCreation({ createdAt }: ShareLink): string {
   const epochMs = Date.parse(createdAt);
-  return `Made ${formatSessionDate(epochMs)}, ${formatClockTime(epochMs)}`;
+  return `Made ${formatDate(epochMs)}, ${formatClockTime(epochMs)}`;
 }
 
 function useLinkTitle({ sessionId }: ShareLink): string {

@@ -1,13 +1,13 @@
 import { OfflineManager } from '@maplibre/maplibre-react-native';
 
+import { DAY_MS } from '@core/units/time';
+
 import { MemoryStorage } from '../../../test/support/memoryStorage';
 import { clearExpiredTiles } from './tileCache';
 
 jest.mock('@maplibre/maplibre-react-native', () => ({
   OfflineManager: { clearAmbientCache: jest.fn() },
 }));
-
-const DAY_MS = 86_400_000;
 
 async function countClears(days, fetchTile) {
   const storage = new MemoryStorage();

@@ -1,11 +1,12 @@
 import { OfflineManager } from '@maplibre/maplibre-react-native';
 
 import { getTileSource, type MapboxOptions } from '@core/chart/mapboxTiles';
+import { DAY_MS } from '@core/units/time';
 import type { KeyValueStore } from '@ports/storage';
 
 const CLEARED_AT_KEY = 'map/tileCacheClearedAt';
 /** Mapbox limits how long a device may keep tiles. */
-const MAX_CACHE_AGE_MS = 30 * 24 * 3_600_000;
+const MAX_CACHE_AGE_MS = 30 * DAY_MS;
 
 async function canFetchTiles(options: MapboxOptions): Promise<boolean> {
   const url = getTileSource(options, 'standard').urlTemplate.replace('{z}/{x}/{y}', '0/0/0');

@@ -4,13 +4,14 @@ import { Throttle } from '@core/runtime/throttle';
 import { getGpxFileName, GPX_MIME_TYPE, GpxWriter } from '@core/session/gpxWriter';
 import type { Session } from '@core/session/session';
 import type { SessionNotes } from '@core/session/sessionNotes';
+import { HOUR_MS } from '@core/units/time';
 import type { SessionRecorder } from '@data/history/sessionRecorder';
 import type { SessionRepository } from '@data/history/sessionRepository';
 
 import type { CoreServices } from '../coreServices';
 import type { WatchTransition } from '../watch/watchService';
 
-const OVERVIEW_UPDATE_INTERVAL_MS = 4 * 60 * 60_000;
+const OVERVIEW_UPDATE_INTERVAL_MS = 4 * HOUR_MS;
 
 /** Records this phone's watches, and reads, annotates, exports and deletes their sessions. */
 export class HistoryService {

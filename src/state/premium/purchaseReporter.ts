@@ -2,13 +2,14 @@ import type { PurchaseOutcome } from '@core/premium/outcome';
 import { isPlanActive } from '@core/premium/plan';
 import { runGuarded } from '@core/runtime/runGuarded';
 import { getBackoffMs } from '@core/sync/backoff';
+import { MINUTE_MS } from '@core/units/time';
 import type { Billing, Plan, Transaction } from '@ports/billing';
 
 import type { NetworkServices } from '../account/networkServices';
 import { isRefusal } from '../account/requestErrors';
 import { PeriodicRequest } from '../sync/periodicRequest';
 
-const MAX_RETRY_DELAY_MS = 5 * 60_000;
+const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
 
 /**
  * Submits the store's transaction until the server accepts it, and only then finishes it. Nothing

@@ -10,9 +10,9 @@ import {
   type SyncStatus,
 } from '@core/sync/syncStatus';
 import { createRowOperations, haveRowsChanged } from '@core/sync/watchOperations';
+import { formatTimestamp } from '@core/units/time';
 import { createWatchSnapshot } from '@core/watch/watchSnapshot';
 import type { WatchState } from '@core/watch/watchState';
-import { formatTimestamp } from '@core/wire/fields';
 
 import type { NetworkServices } from '../account/networkServices';
 import type { HistoryService } from '../history/historyService';

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { formatTimestamp } from '@core/units/time';
 import {
   codeRequestSchema,
   MAX_SIGN_IN_ATTEMPT_COUNT,
@@ -7,7 +8,6 @@ import {
   SIGN_IN_CODE_LIFETIME_MS,
   signInRequestSchema,
 } from '@core/wire/account';
-import { formatTimestamp } from '@core/wire/fields';
 import { purchaseRequestSchema } from '@core/wire/purchase';
 import { parseRequest } from '@core/wire/refusal';
 import type { Backend, TokenCall } from '@ports/backend';

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { formatTimestamp } from '@core/units/time';
 import {
   boatRequestSchema,
   hideJoinCode,
@@ -8,7 +9,6 @@ import {
   JOIN_CODE_LIFETIME_MS,
   joinRequestSchema,
 } from '@core/wire/boat';
-import { formatTimestamp } from '@core/wire/fields';
 import { getWakeState, type Member } from '@core/wire/member';
 import { parseRequest } from '@core/wire/refusal';
 import type { Backend } from '@ports/backend';

@@ -1,4 +1,4 @@
-import { formatTimestamp } from '@core/wire/fields';
+import { formatTimestamp } from '@core/units/time';
 import { getWriteSequence, liveStatusSchema, type LiveStatus } from '@core/wire/live';
 import { parseRequest } from '@core/wire/refusal';
 import { createRollCallReport, ROLL_CALL_DURATION_MS } from '@core/wire/rollCall';

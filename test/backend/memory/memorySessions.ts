@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { formatTimestamp } from '@core/wire/fields';
+import { formatTimestamp } from '@core/units/time';
 import { markStatusEnded } from '@core/wire/live';
 import type { SessionEnd, StoredSession } from '@core/wire/session';
 import type { Backend } from '@ports/backend';
