@@ -72,3 +72,7 @@ export type Alarm = z.infer<typeof alarmSchema>;
 export function isAwaitingAcknowledgement({ phase }: { phase: AlarmPhase }): boolean {
   return phase === 'sounding' || phase === 'silenced' || phase === 'latched';
 }
+
+export function isActiveGpsAlarm({ kind, isCauseActive }: Alarm): boolean {
+  return isCauseActive && (kind === 'stale' || kind === 'gps_lost');
+}

@@ -1,7 +1,7 @@
 import { getSwingCircle } from '../anchor/swingCircle';
 import { formatDistance, formatRadius, type UnitSystem } from '../units/length';
 import type { WatchSnapshot } from '../watch/watchSnapshot';
-import { isAwaitingAcknowledgement, type Alarm, type AlarmKind } from './alarm';
+import { isActiveGpsAlarm, isAwaitingAcknowledgement, type Alarm, type AlarmKind } from './alarm';
 import type { Alert } from './alert';
 
 const ALARM_TITLES: Record<AlarmKind, string> = {
@@ -17,10 +17,6 @@ export function getAlarmTitle({ kind, boundary }: Pick<Alarm, 'kind' | 'boundary
   if (boundary === 'sector') return 'Outside the safe sector';
   if (boundary === 'keep_out') return 'In a keep-out area';
   return ALARM_TITLES[kind];
-}
-
-function isActiveGpsAlarm({ kind, isCauseActive }: Alarm): boolean {
-  return isCauseActive && (kind === 'stale' || kind === 'gps_lost');
 }
 
 function describeDistance({ boundary }: Alarm, snapshot: WatchSnapshot, units: UnitSystem): string {

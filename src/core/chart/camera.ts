@@ -4,7 +4,8 @@ import type { Position } from '../geo/position';
 const SCALE_RANGE = { min: 0.03, max: 200 };
 /** The limit of Web Mercator tiles. */
 const MAX_LATITUDE_DEG = 85;
-const MAP_TILE_SIZE = 512;
+/** The width of the world, in points, at a map zoom of 0. */
+export const BASE_WORLD_LENGTH = 512;
 
 /** A north-up view. `center` is at the centre of the viewport. */
 export interface Camera {
@@ -89,5 +90,5 @@ export function getUncoveredCenter({ width, height }: Size, insets: Insets): Poi
 /** The MapLibre zoom level that has the camera's scale at its centre. */
 export function getMapZoom({ center, metresPerPoint }: Camera): number {
   const parallelLengthM = 2 * Math.PI * EARTH_RADIUS_M * Math.cos(toRadians(center.lat));
-  return Math.log2(parallelLengthM / (MAP_TILE_SIZE * metresPerPoint));
+  return Math.log2(parallelLengthM / (BASE_WORLD_LENGTH * metresPerPoint));
 }

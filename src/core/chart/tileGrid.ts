@@ -1,9 +1,6 @@
 import { toRadians } from '../geo/geodesy';
-import { getMapZoom, type Point, type Viewport } from './camera';
+import { BASE_WORLD_LENGTH, getMapZoom, type Point, type Viewport } from './camera';
 import { MAX_TILE_ZOOM } from './mapboxTiles';
-
-/** The width of the world, in points, at a map zoom of 0. */
-const BASE_WORLD_LENGTH = 512;
 
 interface TileSource {
   urlTemplate: string;

@@ -1,13 +1,11 @@
+import { isActiveGpsAlarm } from '../alarms/alarm';
 import type { WatchSnapshot } from '../watch/watchSnapshot';
 import type { ChartBoat } from './scene';
 
 /** The status alone does not tell, because `alarm` outranks `stale`. */
 export function isFixCurrent(snapshot: WatchSnapshot, staleTimeoutMs: number): boolean {
   if (snapshot.status !== 'alarm') return snapshot.status === 'armed';
-  const hasGpsFault = snapshot.alarms.some(
-    ({ kind, isCauseActive }) => isCauseActive && (kind === 'stale' || kind === 'gps_lost'),
-  );
-  return !hasGpsFault && snapshot.fixAgeMs < staleTimeoutMs;
+  return !snapshot.alarms.some(isActiveGpsAlarm) && snapshot.fixAgeMs < staleTimeoutMs;
 }
 
 export function createWatchBoat(snapshot: WatchSnapshot, staleTimeoutMs: number): ChartBoat | null {

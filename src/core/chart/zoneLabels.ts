@@ -1,5 +1,5 @@
 import type { AnchorSetup } from '../anchor/anchorSetup';
-import { getSectorWidthDeg, SECTOR_EXEMPT_RADIUS_M } from '../anchor/boundaries';
+import { SECTOR_EXEMPT_RADIUS_M } from '../anchor/boundaries';
 import { getAreaCenter } from '../anchor/keepOutShape';
 import { getSwingCircle } from '../anchor/swingCircle';
 import { getDestination } from '../geo/geodesy';
@@ -8,6 +8,7 @@ import { projectPosition, type Point, type Viewport } from './camera';
 import type { ChartPalette } from './chartPalette';
 import { getScopeRings } from './scopeRings';
 import { createLabel, getPolarPoint, type Shape } from './shapes';
+import { findUnsafeArc } from './unsafeArc';
 
 const FORBIDDEN_TEXT = 'Keep out';
 /** A label on a narrower part of the circle would cover the safe sector too. */
@@ -33,11 +34,10 @@ function getKeepOutLabels({ keepOut, anchor }: AnchorSetup, viewport: Viewport):
 
 /** Labels the shaded part of the circle, which could otherwise be read as the safe sector. */
 function getSectorLabels(setup: AnchorSetup, viewport: Viewport): ZoneLabel[] {
+  const arc = findUnsafeArc(setup);
+  if (!arc || arc.widthDeg < MIN_LABELLED_WIDTH_DEG) return [];
   const { limitM } = getSwingCircle(setup);
-  if (!setup.sector || limitM <= SECTOR_EXEMPT_RADIUS_M) return [];
-  const unsafeWidthDeg = 360 - getSectorWidthDeg(setup.sector);
-  if (unsafeWidthDeg < MIN_LABELLED_WIDTH_DEG) return [];
-  const bearingDeg = setup.sector.toDeg + unsafeWidthDeg / 2;
+  const bearingDeg = arc.fromDeg + arc.widthDeg / 2;
   const position = getDestination(setup.anchor, bearingDeg, (SECTOR_EXEMPT_RADIUS_M + limitM) / 2);
   if (setup.keepOut.some((area) => getPenetrationM(area, position) > 0)) return [];
   return [{ id: 'sector-label', text: FORBIDDEN_TEXT, point: projectPosition(viewport, position) }];

@@ -1,5 +1,5 @@
 import type { AnchorSetup } from '../anchor/anchorSetup';
-import { getSectorWidthDeg, SECTOR_EXEMPT_RADIUS_M } from '../anchor/boundaries';
+import { SECTOR_EXEMPT_RADIUS_M } from '../anchor/boundaries';
 import { getSwingCircle } from '../anchor/swingCircle';
 import { projectPosition, type Point, type Viewport } from './camera';
 import type { ChartPalette } from './chartPalette';
@@ -14,6 +14,7 @@ import {
   getPolarPoint,
   type Shape,
 } from './shapes';
+import { findUnsafeArc, type Arc } from './unsafeArc';
 import { createZoneLabels } from './zoneLabels';
 
 /** Clear of the scope labels in the north and the range labels in the south. */
@@ -80,13 +81,11 @@ function createScopeShapes(setup: AnchorSetup, viewport: Viewport, palette: Char
   );
 }
 
-/** The part of a ring that runs clockwise from `fromDeg` for `widthDeg`. */
 function formatRingSegment(
   center: Point,
   innerRadius: number,
   outerRadius: number,
-  fromDeg: number,
-  widthDeg: number,
+  { fromDeg, widthDeg }: Arc,
 ): string {
   const largeArcFlag = widthDeg > 180 ? 1 : 0;
   const formatStart = (radius: number) => formatPoint(getPolarPoint(center, fromDeg, radius));
@@ -100,23 +99,20 @@ function formatRingSegment(
   ].join('');
 }
 
-/** Shades the part of the circle in which the sector raises the alarm. */
 function createSectorShapes(
   setup: AnchorSetup,
   marginM: number,
   viewport: Viewport,
   palette: ChartPalette,
 ): Shape[] {
+  const arc = findUnsafeArc(setup);
+  if (!arc) return [];
   const { limitM } = getSwingCircle(setup);
-  if (!setup.sector || limitM <= SECTOR_EXEMPT_RADIUS_M) return [];
-  const unsafeWidthDeg = 360 - getSectorWidthDeg(setup.sector);
-  if (unsafeWidthDeg === 0) return [];
   const outline = formatRingSegment(
     projectPosition(viewport, setup.anchor),
     SECTOR_EXEMPT_RADIUS_M / viewport.metresPerPoint,
     (limitM + marginM) / viewport.metresPerPoint,
-    setup.sector.toDeg,
-    unsafeWidthDeg,
+    arc,
   );
   return [createPath(outline, { id: 'sector', ...getForbiddenStyle(palette) })];
 }
