@@ -22,19 +22,22 @@ export function thinTrack<AnyFix extends Fix>(fixes: AnyFix[]): AnyFix[] {
   return thinnedFixes;
 }
 
-/** The fixes within `LIVE_TRACK_WINDOW_MS` of the newest one. `fixes` ascend in time. */
-export function trimToLiveWindow(fixes: Fix[]): Fix[] {
-  const windowStart = (fixes.at(-1)?.t ?? 0) - LIVE_TRACK_WINDOW_MS;
-  const firstIndex = fixes.findIndex(({ t }) => t > windowStart);
-  return firstIndex > 0 ? fixes.slice(firstIndex) : fixes;
+/** A copy of the `fixes` within `LIVE_TRACK_WINDOW_MS` of `endMs`. `fixes` ascend in time. */
+function sliceLiveWindow(fixes: Fix[], endMs: number): Fix[] {
+  const firstIndex = fixes.findIndex(({ t }) => t > endMs - LIVE_TRACK_WINDOW_MS);
+  return firstIndex === -1 ? [] : fixes.slice(firstIndex);
 }
 
 /** Adds `fix` to a live track. Returns `fixes` itself when thinning drops `fix`. */
 export function appendToLiveTrack(fixes: Fix[], fix: Fix): Fix[] {
-  return isTrackFixDue(fixes.at(-1), fix) ? trimToLiveWindow([...fixes, fix]) : fixes;
+  if (!isTrackFixDue(fixes.at(-1), fix)) return fixes;
+  const track = sliceLiveWindow(fixes, fix.t);
+  track.push(fix);
+  return track;
 }
 
 /** Puts the fixes stored before a restart in front of those received since. */
 export function prependToLiveTrack(storedFixes: Fix[], fixes: Fix[]): Fix[] {
-  return trimToLiveWindow(thinTrack([...storedFixes, ...fixes]));
+  const track = thinTrack([...storedFixes, ...fixes]);
+  return sliceLiveWindow(track, track.at(-1)?.t ?? 0);
 }
