@@ -8,7 +8,7 @@ import {
 } from '@core/readiness/testAlarm';
 
 import type { CoreServices } from '../coreServices';
-import type { InputEvent } from '../device/deviceInputs';
+import { isAlarmAction, type InputEvent } from '../device/deviceInputs';
 import { SoundPreview } from '../settings/soundPreview';
 
 /** Rings a delayed alarm through the same outputs as a real one. */
@@ -44,8 +44,9 @@ export class TestAlarmService {
   private handleEvent(event: InputEvent): void {
     if (!this.alarm) return;
     const { monotonicMs } = this.services.ports.clock.read();
-    const isAction = event.type === 'silence' || event.type === 'acknowledge';
-    const next = isAction ? applyTestAlarmAction(this.alarm, event, monotonicMs) : this.alarm;
+    const next = isAlarmAction(event)
+      ? applyTestAlarmAction(this.alarm, event, monotonicMs)
+      : this.alarm;
     if (next) this.commitAlarm(next);
     else this.cancelAlarm();
   }

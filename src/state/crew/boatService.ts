@@ -140,7 +140,7 @@ export class BoatService {
   private async readOtherWatch(): Promise<LiveView | null> {
     const { api, watch } = this.services;
     const view = await api.callAsOwner((backend, call) => backend.getLive(call));
-    return view.sessionId === watch.store.getState().state?.sessionId ? null : view;
+    return view.sessionId !== null && watch.isRunning(view.sessionId) ? null : view;
   }
 
   private async startLocalWatch(setup: AnchorSetup): Promise<void> {

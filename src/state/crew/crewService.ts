@@ -13,6 +13,7 @@ import { crewDocument } from '@data/sync/syncDocuments';
 import type { LocationRequest } from '@ports/location';
 
 import type { NetworkServices } from '../account/networkServices';
+import { isAlarmAction } from '../device/deviceInputs';
 import { readDocument } from '../sync/readDocument';
 import { CrewReporter } from './crewReporter';
 import type { LiveFeed } from './liveFeed';
@@ -42,8 +43,7 @@ export class CrewService {
     identity.subscribeToDepartures((notice) => this.dispatch({ type: 'departure', notice }));
     identity.store.subscribe(() => this.dispatchIfMember({ type: 'tick' }));
     inputs.subscribe((event) => {
-      const isAction = event.type === 'silence' || event.type === 'acknowledge';
-      this.dispatchIfMember(isAction ? event : { type: 'tick' });
+      this.dispatchIfMember(isAlarmAction(event) ? event : { type: 'tick' });
     });
     inputs.store.subscribe(({ isForeground }, previous) => {
       if (!isForeground || previous.isForeground) return;
@@ -93,7 +93,7 @@ export class CrewService {
       membership: identity.getMembership(),
       settings: settings.store.getState(),
       isForeground: inputs.store.getState().isForeground,
-      localSessionId: watch.store.getState().state?.sessionId ?? null,
+      localSessionId: watch.getSessionId(),
     });
     this.state = state;
     // Stopping location lets the system suspend the app, so the notice is posted first.

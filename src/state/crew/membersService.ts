@@ -44,9 +44,10 @@ export class MembersService {
     this.rollCallPoll = new PeriodicRequest(services.ports.clock);
     services.inputs.subscribe(() => this.sendDueRequests());
     boat.store.subscribe((current, previous) => {
-      if (current.boat?.id === previous.boat?.id && current.deviceId === previous.deviceId) {
-        if (current.role === previous.role) return;
-      } else {
+      const isSameMember =
+        current.boat?.id === previous.boat?.id && current.deviceId === previous.deviceId;
+      if (isSameMember && current.role === previous.role) return;
+      if (!isSameMember) {
         this.latestRequestId += 1;
         this.store.setState(INITIAL_STATE);
       }

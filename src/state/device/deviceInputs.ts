@@ -20,6 +20,10 @@ interface DeviceState {
   battery: BatteryReading;
 }
 
+export function isAlarmAction(event: InputEvent): event is AlarmAction {
+  return event.type === 'silence' || event.type === 'acknowledge';
+}
+
 /** The app's event loop: merges the ports into one stream that every service subscribes to. */
 export class DeviceInputs {
   readonly store: StoreApi<DeviceState>;

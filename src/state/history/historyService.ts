@@ -33,7 +33,7 @@ export class HistoryService {
 
   /** Resolves to null for an unknown id. Rejects when the session cannot be read. */
   readSession(sessionId: string): Promise<Session | null> {
-    if (this.isRunning(sessionId)) this.recorder?.saveSession();
+    if (this.core.watch.isRunning(sessionId)) this.recorder?.saveSession();
     return this.repository.readSession(sessionId);
   }
 
@@ -61,12 +61,8 @@ export class HistoryService {
 
   /** Resolves to whether the session is gone. The running session is never deleted. */
   async deleteSession(sessionId: string): Promise<boolean> {
-    if (this.isRunning(sessionId)) return false;
+    if (this.core.watch.isRunning(sessionId)) return false;
     return this.repository.deleteSession(sessionId).catch(() => false);
-  }
-
-  private isRunning(sessionId: string): boolean {
-    return this.core.watch.store.getState().state?.sessionId === sessionId;
   }
 
   private recordTransition({ previous, next }: WatchTransition): void {

@@ -48,8 +48,7 @@ export class LiveTrackService {
   private async restoreFixes({ sessionId, clock }: WatchState): Promise<void> {
     const sinceMs = clock.nowMs - LIVE_TRACK_WINDOW_MS;
     const storedFixes = await this.repository.readTrackSince(sessionId, sinceMs);
-    const isStillRunning = this.core.watch.store.getState().state?.sessionId === sessionId;
-    if (!isStillRunning || storedFixes.length === 0) return;
+    if (!this.core.watch.isRunning(sessionId) || storedFixes.length === 0) return;
     this.setFixes(prependToLiveTrack(storedFixes, this.store.getState().fixes));
   }
 

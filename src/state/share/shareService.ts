@@ -58,7 +58,7 @@ export class ShareService {
   /** Queues a link to the running watch. An account without a boat gets one named `boatName`. */
   createLink(boatName: string): void {
     const { watch, ports } = this.services;
-    const sessionId = watch.store.getState().state?.sessionId;
+    const sessionId = watch.getSessionId();
     if (!sessionId) return;
     const shareId = this.findQueuedShareId(sessionId) ?? ports.device.createUuid();
     const deadlineMs = ports.clock.read().monotonicMs + SHARE_SHEET_TIMEOUT_MS;
@@ -142,7 +142,7 @@ export class ShareService {
     if (!firstShare) return;
     const { shareId, sessionId, boatName } = firstShare;
     const { watch, account } = this.services;
-    if (watch.store.getState().state?.sessionId !== sessionId) {
+    if (!watch.isRunning(sessionId)) {
       this.revokeLink(shareId);
     } else if (account.store.getState().boat) {
       this.list.updateList({ firstShare: null });

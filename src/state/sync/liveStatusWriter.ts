@@ -85,7 +85,7 @@ export class LiveStatusWriter {
   }
 
   private setStatus({ sessionId }: WatchSnapshot, status: WriteStatus): void {
-    const isStillRunning = this.services.watch.store.getState().state?.sessionId === sessionId;
+    const isStillRunning = this.services.watch.isRunning(sessionId);
     if (isStillRunning && status !== this.store.getState().status) this.store.setState({ status });
   }
 }

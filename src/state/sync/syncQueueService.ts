@@ -120,14 +120,16 @@ export class SyncQueueService {
     return !hasQueuedPrerequisite(this.store.getState(), operation);
   }
 
+  private getFailureCount(operation: SyncOperation): number {
+    return this.retries.get(operation)?.failureCount ?? 0;
+  }
+
   private sendDueOperations(): void {
-    const getFailureCount = (operation: SyncOperation) =>
-      this.retries.get(operation)?.failureCount ?? 0;
     // Fewest failures first, so that operations that keep timing out cannot starve the others.
     const dueOperations = this.store
       .getState()
       .operations.filter((operation) => this.isSendable(operation))
-      .sort((first, second) => getFailureCount(first) - getFailureCount(second));
+      .sort((first, second) => this.getFailureCount(first) - this.getFailureCount(second));
     for (const operation of dueOperations) {
       if (this.activeOperations.size >= MAX_CONCURRENT_REQUEST_COUNT) return;
       void this.attemptOperation(operation);
@@ -161,7 +163,7 @@ export class SyncQueueService {
   }
 
   private scheduleRetry(operation: SyncOperation): void {
-    const failureCount = (this.retries.get(operation)?.failureCount ?? 0) + 1;
+    const failureCount = this.getFailureCount(operation) + 1;
     const { monotonicMs } = this.services.ports.clock.read();
     const dueAt = monotonicMs + getBackoffMs(failureCount, MAX_RETRY_DELAY_MS);
     this.retries.set(operation, { failureCount, dueAt });

@@ -122,7 +122,7 @@ export class SyncService {
 
   private updateStatus(): void {
     const { identity, watch } = this.services;
-    const sessionId = watch.store.getState().state?.sessionId;
+    const sessionId = watch.getSessionId();
     const writeStatus = this.liveWriter.store.getState().status;
     const status = sessionId
       ? getSyncStatus(identity.store.getState(), this.wasSynced(sessionId), writeStatus)

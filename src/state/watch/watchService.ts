@@ -93,6 +93,15 @@ export class WatchService {
     this.commitTransition({ previous: null, next });
   }
 
+  /** Null while no watch runs on this phone. */
+  getSessionId(): string | null {
+    return this.store.getState().state?.sessionId ?? null;
+  }
+
+  isRunning(sessionId: string): boolean {
+    return this.getSessionId() === sessionId;
+  }
+
   arm(setup: AnchorSetup): void {
     const { ports, position } = this.dependencies;
     if (this.store.getState().state) return;
