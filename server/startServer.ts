@@ -16,7 +16,7 @@ const SHUTDOWN_TIMEOUT_MS = 5000;
 /** Longer than the 60 s for which common load balancers keep an idle connection. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   /** Lets requests in progress finish, then releases every connection. */
   close(): Promise<void>;

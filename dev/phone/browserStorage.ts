@@ -11,7 +11,6 @@ export function createBrowserStorage(namespace: string): KeyValueStore {
       Object.keys(localStorage)
         .filter((key) => key.startsWith(prefix))
         .map((key) => key.slice(prefix.length)),
-    multiGet: async (keys) => keys.map((key) => [key, localStorage.getItem(prefix + key)]),
     multiRemove: async (keys) => keys.forEach((key) => localStorage.removeItem(prefix + key)),
   };
 }

@@ -9,7 +9,7 @@ import type { AlarmNotification, SoundOptions } from '@ports/alarmOutput';
 import type { LocationRequest } from '@ports/location';
 
 /** What the phone reports to the app. */
-export interface PhoneConditions {
+interface PhoneConditions {
   isForeground: boolean;
   isOnline: boolean;
   battery: BatteryReading;
@@ -20,7 +20,7 @@ export interface PhoneConditions {
 }
 
 /** What the app has asked the phone to do. Deadlines are wall times. */
-export interface PhoneOutputs {
+interface PhoneOutputs {
   siren: SoundOptions | null;
   isVibrating: boolean;
   notification: (AlarmNotification & { alarmIds: string[] }) | null;

@@ -6,7 +6,7 @@ import type { FakePhone } from '../phone/fakePhone';
 
 type BackendMethod = (...parameters: unknown[]) => Promise<unknown>;
 
-export type Interceptor = (name: keyof Backend, send: () => Promise<unknown>) => Promise<unknown>;
+type Interceptor = (name: keyof Backend, send: () => Promise<unknown>) => Promise<unknown>;
 
 /** Routes every call of `backend` through `interceptor`. */
 export function interceptBackend(backend: Backend, interceptor: Interceptor): Backend {

@@ -16,7 +16,7 @@ export interface BoatAccess extends BoatRelation {
   isPremium: boolean;
 }
 
-export interface DeviceAccess {
+interface DeviceAccess {
   deviceId: string;
   userId: string | null;
   memberBoatId: string | null;

@@ -10,7 +10,7 @@ import { ACCESS_COLUMNS, getAccessTables, queryAccessBatch } from '../access/acc
 import type { BoatAccess, BoatCredentials } from '../access/accessQueries';
 import type { Queryable } from '../database/database';
 
-export interface LiveRow extends BoatAccess, BoatActivity {
+interface LiveRow extends BoatAccess, BoatActivity {
   status: LiveStatus | null;
   updatedAt: string;
   ageMs: number;

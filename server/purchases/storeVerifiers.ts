@@ -6,7 +6,7 @@ import { createGoogleVerifier } from './googleVerifier';
 import type { PurchaseVerifiers } from './purchaseVerifier';
 
 /** Everything through which the verifiers reach the network. */
-export interface StoreTransports {
+interface StoreTransports {
   AppleApiClient: typeof AppStoreServerAPIClient;
   fetchFromGoogle: typeof fetch;
 }

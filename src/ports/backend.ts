@@ -27,7 +27,7 @@ export interface BoatCall extends TokenCall {
  * - `server_error`: a 5xx from our server or a proxy.
  * - `foreign_response`: something else answered, such as a captive portal.
  */
-export type TransportFailure = 'aborted' | 'network' | 'server_error' | 'foreign_response';
+type TransportFailure = 'aborted' | 'network' | 'server_error' | 'foreign_response';
 
 /** The call may or may not have taken effect. Repeating it is safe. */
 export class TransportError extends Error {

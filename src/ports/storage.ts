@@ -4,7 +4,6 @@ export interface KeyValueStore {
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
   getAllKeys(): Promise<readonly string[]>;
-  multiGet(keys: readonly string[]): Promise<readonly [string, string | null][]>;
   multiRemove(keys: readonly string[]): Promise<void>;
 }
 

@@ -23,12 +23,6 @@ export class MemoryStorage {
     return [...this.items.keys()];
   }
 
-  async multiGet(keys: readonly string[]) {
-    return Promise.all(
-      keys.map(async (key): Promise<[string, string | null]> => [key, await this.getItem(key)]),
-    );
-  }
-
   async multiRemove(keys: readonly string[]) {
     for (const key of keys) this.items.delete(key);
   }

@@ -37,13 +37,7 @@ export const alarmKindSchema = z.enum(ALARM_KINDS);
  * - `acknowledged`: off screen. The cause remains, so it sounds again at `resumeAt`.
  * - `closed`: finished.
  */
-export const alarmPhaseSchema = z.enum([
-  'sounding',
-  'silenced',
-  'latched',
-  'acknowledged',
-  'closed',
-]);
+const alarmPhaseSchema = z.enum(['sounding', 'silenced', 'latched', 'acknowledged', 'closed']);
 
 export const alarmSchema = z.object({
   /** A UUID. */
@@ -66,10 +60,9 @@ export const alarmSchema = z.object({
 
 export type AlarmKind = z.infer<typeof alarmKindSchema>;
 export type AlertKind = (typeof ALERT_KINDS)[number];
-export type AlarmPhase = z.infer<typeof alarmPhaseSchema>;
 export type Alarm = z.infer<typeof alarmSchema>;
 
-export function isAwaitingAcknowledgement({ phase }: { phase: AlarmPhase }): boolean {
+export function isAwaitingAcknowledgement({ phase }: Pick<Alarm, 'phase'>): boolean {
   return phase === 'sounding' || phase === 'silenced' || phase === 'latched';
 }
 

@@ -6,7 +6,7 @@ import type { CrewState } from './crewState';
 /** With no view for this long, the fault lies between this phone and the server. */
 const SERVER_CONTACT_TIMEOUT_MS = 20_000;
 
-export type RunningView = Extract<LiveView, { sessionId: string }>;
+type RunningView = Extract<LiveView, { sessionId: string }>;
 export type LinkLossCause = 'boat_quiet' | 'phone_offline';
 
 export function hasOpenSession(view: LiveView | null): view is RunningView {

@@ -31,7 +31,7 @@ export type CrewEvent =
   | ViewEvent
   | AlarmAction;
 
-export interface CrewContext {
+interface CrewContext {
   reading: ClockReading;
   membership: Membership | null;
   settings: CrewSettings;

@@ -20,7 +20,7 @@ export const sessionSummarySchema = z.object({
 export type SessionSummary = z.infer<typeof sessionSummarySchema>;
 
 /** `interrupted` is a watch that was neither stopped nor resumed. */
-export type SessionStatus = 'running' | 'ended' | 'interrupted';
+type SessionStatus = 'running' | 'ended' | 'interrupted';
 
 /** The period from the last accepted fix to `endedAt`, if it reaches the stale timeout. */
 export function findGpsGap({ gps, settings }: WatchState, endedAt: number): Gap | null {

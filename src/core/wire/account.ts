@@ -12,14 +12,14 @@ export const MAX_SIGN_IN_ATTEMPT_COUNT = 5;
 const EMAIL_MESSAGE = 'Enter an e-mail address, such as name@example.com.';
 const CODE_MESSAGE = 'Enter the six digits from the e-mail.';
 
-export const emailSchema = z
+const emailSchema = z
   .string(EMAIL_MESSAGE)
   .trim()
   .toLowerCase()
   .max(254, EMAIL_MESSAGE)
   .pipe(z.email(EMAIL_MESSAGE));
 
-export const signInCodeSchema = z
+const signInCodeSchema = z
   .string(CODE_MESSAGE)
   .overwrite(stripSeparators)
   .length(SIGN_IN_CODE_LENGTH, CODE_MESSAGE)
@@ -33,7 +33,7 @@ export const signInRequestSchema = z.object({
   deviceName: nameSchema.optional(),
 });
 
-export const userSchema = z.object({
+const userSchema = z.object({
   id: idSchema,
   email: z.string(),
   premiumUntil: timestampSchema.nullable(),

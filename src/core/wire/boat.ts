@@ -11,7 +11,7 @@ export const JOIN_CODE_LIFETIME_MS = DAY_MS;
 
 const JOIN_CODE_MESSAGE = 'Enter the six characters shown on the skipper’s phone.';
 
-export const joinCodeSchema = z
+const joinCodeSchema = z
   .string(JOIN_CODE_MESSAGE)
   .overwrite(stripSeparators)
   .toUpperCase()

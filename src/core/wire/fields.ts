@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { formatTimestamp } from '../units/time';
 
-export const MAX_NAME_LENGTH = 60;
+const MAX_NAME_LENGTH = 60;
 const MAX_TIMESTAMP_MS = Date.UTC(9999, 0);
 
 export const idSchema = z.guid().toLowerCase();

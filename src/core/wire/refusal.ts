@@ -38,7 +38,7 @@ export const refusalSchema = z.object({
   retryAfterS: z.number().optional(),
 });
 
-export type Refusal = z.infer<typeof refusalSchema>;
+type Refusal = z.infer<typeof refusalSchema>;
 
 /** An error response of our own server. The server throws it, and the client rethrows it. */
 export class RefusalError extends Error {

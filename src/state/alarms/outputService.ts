@@ -16,10 +16,10 @@ import { WatchdogScheduler } from './watchdogScheduler';
 /** In descending priority of their location requests. */
 const OUTPUT_SOURCES = ['watch', 'crew', 'test'] as const;
 
-export type OutputSource = (typeof OUTPUT_SOURCES)[number];
+type OutputSource = (typeof OUTPUT_SOURCES)[number];
 
 /** What one source needs from the phone right now. */
-export interface OutputRequest {
+interface OutputRequest {
   alerts: Alert[];
   /** Background location, which also keeps the process running. */
   location: LocationRequest | null;

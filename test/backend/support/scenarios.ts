@@ -46,7 +46,7 @@ export async function createSkipper(fixture: BackendFixture, name = 'Tern') {
   return { ...account, boatId: boat.id, joinCode: boat.joinCode as string };
 }
 
-export type Skipper = Awaited<ReturnType<typeof createSkipper>>;
+type Skipper = Awaited<ReturnType<typeof createSkipper>>;
 
 export async function joinCrew(fixture: BackendFixture, skipper: Skipper, deviceName = 'Forepeak') {
   const { token, deviceId } = await fixture.backend.joinBoat(

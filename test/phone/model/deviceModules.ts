@@ -72,7 +72,7 @@ export function createSecureStoreModule(
 }
 
 export function createAsyncStorageModule(storage: MemoryStorage, process: AppProcess) {
-  const methodNames = ['getItem', 'setItem', 'removeItem', 'getAllKeys', 'multiGet', 'multiRemove'];
+  const methodNames = ['getItem', 'setItem', 'removeItem', 'getAllKeys', 'multiRemove'];
   const methods = Object.fromEntries(
     methodNames.map((name) => [name, storage[name].bind(storage)]),
   );

@@ -68,7 +68,7 @@ export function createStorePurchase(fields: Partial<ExpoIap.Purchase> = {}): Exp
   };
 }
 
-export function createStoreError(code: `${ExpoIap.ErrorCode}`) {
+function createStoreError(code: `${ExpoIap.ErrorCode}`) {
   return Object.assign(new Error(code), { code }) as ExpoIap.ExpoPurchaseError;
 }
 
