@@ -5,7 +5,7 @@ import type {
 } from '../../server/purchases/purchaseVerifier';
 import { parseDevReceipt } from './devReceipt';
 
-/** Verifiers that believe the receipts of the settable plan. */
+/** Verifiers that accept the unsigned receipts of the settable plan. */
 export function createDevPurchaseVerifiers(): PurchaseVerifiers {
   const purchases = new Map<string, VerifiedPurchase>();
   const verifier: PurchaseVerifier = {

@@ -4,7 +4,7 @@ import { Client, DatabaseError, escapeIdentifier } from 'pg';
 
 const UNKNOWN_DATABASE_SQL_STATE = '3D000';
 
-/** A database on this machine, for the role that psql would use. */
+/** A database on localhost, for the role that psql would use. */
 export function getLocalDatabaseUrl(databaseName: string): string {
   const role = encodeURIComponent(process.env.PGUSER ?? userInfo().username);
   return `postgres://${role}@127.0.0.1:5432/${databaseName}`;

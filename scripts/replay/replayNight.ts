@@ -49,7 +49,7 @@ function createInitialState(night: Night): WatchState {
   );
 }
 
-function toWatchEvent(event: NightEvent, setup: AnchorSetup): WatchEvent {
+function convertToWatchEvent(event: NightEvent, setup: AnchorSetup): WatchEvent {
   switch (event.type) {
     case 'fix': {
       const { lat, lon, accuracyM, fixT = event.t } = event;
@@ -99,7 +99,7 @@ export function replayNight(night: Night): NightResult {
     if (event.type === 'restart') {
       state = parseDocument(watchDocument, serializeDocument(watchDocument, state));
     }
-    dispatchEvent(toWatchEvent(event, state.setup), event.t);
+    dispatchEvent(convertToWatchEvent(event, state.setup), event.t);
   }
   dispatchTicksBefore(night.endT);
   dispatchEvent({ type: 'tick' }, night.endT);

@@ -5,7 +5,7 @@ import { deleteBoat } from '../boats/boatQueries';
 import { changeBoat } from '../boats/boatTransaction';
 import type { ServerContext } from '../context';
 import { sendJson } from '../http/response';
-import { findRenewal } from '../purchases/findRenewal';
+import { refreshPlan } from '../purchases/refreshPlan';
 import { addPurchaseRoutes } from '../purchases/purchaseRoutes';
 import { deleteUser, getAccount } from './accountQueries';
 
@@ -15,7 +15,7 @@ export function addAccountRoutes(app: Express, context: ServerContext): void {
 
   app.get('/account', async (request, response) => {
     const { userId, deviceId } = await authorizeAccount(context, request, 'free');
-    await findRenewal(context, userId);
+    await refreshPlan(context, userId);
     const acceptedStores = Object.entries(context.purchaseVerifiers ?? {}).flatMap(
       ([store, verifier]) => (verifier ? [store] : []),
     );

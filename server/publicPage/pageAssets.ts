@@ -37,7 +37,7 @@ export function buildPageAssets(view: MapView) {
   });
   return {
     script: compileBrowserFile('refreshPage.ts'),
-    /** Part of each file's URL, so a browser can cache the file for good. */
+    /** Part of each file's URL, so a browser can cache the file indefinitely. */
     version: hash('sha256', stylesheet + mark).slice(0, 12),
     files: {
       'page.css': stylesheet,

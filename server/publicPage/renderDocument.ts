@@ -20,7 +20,7 @@ export function renderMessage(heading: string, message: string): Markup {
   `;
 }
 
-/** The script is inline, because a page whose script failed to load would look current for ever. */
+/** The script is inline, because a page whose script failed to load would never expire. */
 function renderRefresh(script: string): Markup {
   return html`
     ${new Markup(`<script type="module">${script}</script>`)}

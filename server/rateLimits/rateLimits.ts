@@ -37,7 +37,7 @@ export async function consumeAttempt(database: Queryable, name: RateLimitName, k
   throw new RefusalError('too_many_attempts', message, remainingS);
 }
 
-/** Takes back a successful attempt, for limits that count only failures. */
+/** Subtracts a successful attempt, for limits that count only failures. */
 export function refundAttempt(database: Queryable, name: RateLimitName, key: string) {
   return decrementAttemptCount(database, hashKey(name, key));
 }

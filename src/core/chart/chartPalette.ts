@@ -2,13 +2,13 @@ import type { MapView } from '../settings/settings';
 import { PALETTES, type ThemeName } from '../theme/palette';
 
 export interface ChartPalette {
-  /** The ground where there are no tiles. */
+  /** The background where there are no tiles. */
   water: string;
   /** Multiplied over the tiles to dim them. Null leaves them as they are. */
   tileTint: string | null;
   /** Anchor, rode, grid and labels. */
   ink: string;
-  /** Sets ink off from whatever lies beneath it. */
+  /** The outline that gives `ink` contrast on any background. */
   casing: string;
   safe: string;
   buffer: string;

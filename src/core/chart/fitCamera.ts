@@ -17,7 +17,7 @@ const MAX_PADDING = 18;
 const PADDING_RATIO = 0.08;
 /** A sheet or a keyboard can cover nearly all of the chart. */
 const MIN_FIT_LENGTH = 40;
-/** The bounds grow in steps of this share of the radius, so GPS noise does not shake the camera. */
+/** The bounds grow in steps of this share of the radius, so GPS noise does not move the camera. */
 const GROWTH_STEP_RATIO = 0.25;
 const FALLBACK_CENTER: Position = { lat: 0, lon: 0 };
 

@@ -27,7 +27,7 @@ export interface MapboxOptions {
   satelliteStyleUrl?: string;
 }
 
-/** Returns `owner/id`. A mistyped build setting must not take the chart down, so it only warns. */
+/** Returns `owner/id`. A mistyped build setting must not crash the chart, so it only warns. */
 function parseStyleId(styleUrl: string | undefined): string | undefined {
   if (!styleUrl) return undefined;
   const styleId = STYLE_URL_PATTERN.exec(styleUrl.trim())?.[1];

@@ -2,7 +2,7 @@ import { isActiveGpsAlarm } from '../alarms/alarm';
 import type { WatchSnapshot } from '../watch/watchSnapshot';
 import type { ChartBoat } from './scene';
 
-/** The status alone does not tell, because `alarm` outranks `stale`. */
+/** `status` alone is not sufficient, because `alarm` outranks `stale`. */
 export function isFixCurrent(snapshot: WatchSnapshot, staleTimeoutMs: number): boolean {
   if (snapshot.status !== 'alarm') return snapshot.status === 'armed';
   return !snapshot.alarms.some(isActiveGpsAlarm) && snapshot.fixAgeMs < staleTimeoutMs;

@@ -79,7 +79,7 @@ function createRollCallAlerts(state: CrewState): Alert[] {
   ];
 }
 
-/** What the boat's status calls for, before this phone's own responses are applied. */
+/** The alerts of the boat's status, before this phone's own responses are applied. */
 export function listOpenAlerts(state: CrewState, settings: CrewSettings): Alert[] {
   const snapshot = getCrewSnapshot(state);
   return [

@@ -14,7 +14,7 @@ export const PLOT_SIDE_PADDING = 16;
 const TOP_PADDING = 14;
 const BOTTOM_PADDING = 8;
 const HEADROOM_RATIO = 1.15;
-/** The axis stops at this multiple of the limit, so motoring away does not flatten the night. */
+/** The axis stops at this multiple of the limit, so a departure does not compress the plot. */
 const MAX_LIMIT_MULTIPLE = 3;
 const MIN_GAP_WIDTH = 3;
 const ALARM_MARK_SIZE = 10;

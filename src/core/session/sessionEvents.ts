@@ -12,7 +12,7 @@ const setupEventSchema = z.object({
   setup: anchorSetupSchema,
 });
 
-const alarmEventSchema = alarmSchema
+const loggedAlarmSchema = alarmSchema
   .pick({ id: true, kind: true, firedAt: true, ackAt: true, distanceM: true, boundary: true })
   .extend({
     type: z.literal('alarm'),
@@ -22,12 +22,12 @@ const alarmEventSchema = alarmSchema
 
 export const sessionEventSchema = z.discriminatedUnion('type', [
   setupEventSchema,
-  alarmEventSchema,
+  loggedAlarmSchema,
   gapSchema.extend({ type: z.literal('gap') }),
 ]);
 
 export type SetupEvent = z.infer<typeof setupEventSchema>;
-export type AlarmEvent = z.infer<typeof alarmEventSchema>;
+export type LoggedAlarm = z.infer<typeof loggedAlarmSchema>;
 export type SessionEvent = z.infer<typeof sessionEventSchema>;
 
 /** An alarm is logged when it fires and again when it is first acknowledged. */
@@ -36,13 +36,13 @@ function isAlarmEventDue(previousAlarm: Alarm | undefined, alarm: Alarm): boolea
   return previousAlarm.ackAt === null && alarm.ackAt !== null;
 }
 
-function getAlarmEvents(previous: WatchState | null, next: WatchState): AlarmEvent[] {
+function getAlarmEvents(previous: WatchState | null, next: WatchState): LoggedAlarm[] {
   if (previous?.alarms === next.alarms) return [];
   return Object.values(next.alarms)
     .filter((alarm) => isAlarmEventDue(previous?.alarms[alarm.kind], alarm))
     .map((alarm) => {
       const fix = alarm.firedAt === next.clock.nowMs ? next.acceptedFix : null;
-      return alarmEventSchema.parse({ ...alarm, type: 'alarm', fix });
+      return loggedAlarmSchema.parse({ ...alarm, type: 'alarm', fix });
     });
 }
 

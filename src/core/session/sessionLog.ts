@@ -6,7 +6,7 @@ import { formatDistance, formatRadius, type UnitSystem } from '../units/length';
 import { formatDuration } from '../units/time';
 import type { Gap } from '../watch/watchState';
 import type { Session } from './session';
-import type { AlarmEvent, SetupEvent } from './sessionEvents';
+import type { LoggedAlarm, SetupEvent } from './sessionEvents';
 
 export interface LogEntry {
   kind: 'start' | 'adjustment' | 'alarm' | 'gap' | 'end';
@@ -28,14 +28,14 @@ export function describeLimit(setup: AnchorSetup, units: UnitSystem): string {
   return `Limit ${formatRadius(getSwingCircle(setup).limitM, units)}`;
 }
 
-function describeAcknowledgement({ firedAt, ackAt }: AlarmEvent): string {
+function describeAcknowledgement({ firedAt, ackAt }: LoggedAlarm): string {
   if (ackAt === null) return 'Not acknowledged';
   // GPS lost inherits the acknowledgement of the stale alarm before it.
   if (ackAt < firedAt) return 'Already acknowledged';
   return `Acknowledged after ${formatDuration(ackAt - firedAt)}`;
 }
 
-function createAlarmEntry(alarm: AlarmEvent, units: UnitSystem): LogEntry {
+function createAlarmEntry(alarm: LoggedAlarm, units: UnitSystem): LogEntry {
   const details = [describeAcknowledgement(alarm)];
   if (alarm.distanceM !== null) {
     details.unshift(`${formatDistance(alarm.distanceM, units)} from the anchor`);

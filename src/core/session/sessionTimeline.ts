@@ -3,7 +3,7 @@ import { getDistanceM } from '../geo/geodesy';
 import { SETTING_RANGES } from '../settings/settings';
 import type { Fix } from '../watch/fix';
 import type { Gap } from '../watch/watchState';
-import type { AlarmEvent, SessionEvent, SetupEvent } from './sessionEvents';
+import type { LoggedAlarm, SessionEvent, SetupEvent } from './sessionEvents';
 import type { SessionSummary } from './sessionSummary';
 
 const MIN_GAP_MS = SETTING_RANGES.staleTimeoutS.min * 1000;
@@ -13,7 +13,7 @@ export interface SessionTimeline {
   initialSetup: AnchorSetup;
   adjustments: SetupEvent[];
   /** `ackAt` is the first acknowledgement. */
-  alarms: AlarmEvent[];
+  alarms: LoggedAlarm[];
   /** No two overlap. */
   gaps: Gap[];
 }
@@ -29,8 +29,8 @@ function mergeSetups(events: SetupEvent[]): SetupEvent[] {
   return sortedEvents.filter((_, index) => texts[index] !== texts[index - 1]);
 }
 
-function mergeAlarms(events: AlarmEvent[]): AlarmEvent[] {
-  const alarmsById = new Map<string, AlarmEvent>();
+function mergeAlarms(events: LoggedAlarm[]): LoggedAlarm[] {
+  const alarmsById = new Map<string, LoggedAlarm>();
   for (const event of events) {
     const other = alarmsById.get(event.id) ?? event;
     const { ackAt } = (event.ackAt ?? Infinity) < (other.ackAt ?? Infinity) ? event : other;

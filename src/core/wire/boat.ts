@@ -4,7 +4,7 @@ import { anchorSetupSchema } from '../anchor/anchorSetup';
 import { DAY_MS } from '../units/time';
 import { idSchema, nameSchema, stripSeparators, timestampSchema } from './fields';
 
-/** Omits the look-alikes 0/O/Q, 1/I/L, 2/Z, 5/S, 8/B and U/V. */
+/** Omits the confusable characters 0/O/Q, 1/I/L, 2/Z, 5/S, 8/B and U/V. */
 export const JOIN_CODE_ALPHABET = '34679ACDEFGHJKMNPRTWXY';
 export const JOIN_CODE_LENGTH = 6;
 export const JOIN_CODE_LIFETIME_MS = DAY_MS;

@@ -66,7 +66,7 @@ export class ApiClient {
     const sender = identity.store.getState()[kind];
     if (!sender) throw new RefusalError('unauthorized');
     const token = identity.getToken(kind);
-    // The keychain is unreadable for now. A request without the token would draw a 401.
+    // The keychain is unreadable for now. A request without the token would get a 401.
     if (!token) throw new TransportError('aborted');
     try {
       return await this.callAnonymously(

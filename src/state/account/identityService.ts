@@ -20,11 +20,11 @@ import { identityDocument } from '@data/account/identityDocument';
 import { StoredToken } from '@data/account/storedToken';
 
 import type { CoreServices } from '../coreServices';
-import { readDocument } from '../sync/readDocument';
+import { readDocumentWithRetry } from '../readDocumentWithRetry';
 
 const KEYCHAIN_RETRY_INTERVAL_MS = 5000;
 
-/** Stores who this phone is to the server. It makes no requests. */
+/** Stores this phone's account, membership and tokens. It makes no requests. */
 export class IdentityService {
   readonly store = createStore<Identity>(() => EMPTY_IDENTITY);
   private readonly departures = new Emitter<CrewNotice | null>();
@@ -45,7 +45,7 @@ export class IdentityService {
   }
 
   readStoredIdentity(): Promise<Identity | null> {
-    return readDocument(this.core, identityDocument);
+    return readDocumentWithRetry(this.core, identityDocument);
   }
 
   /** Starts to read the tokens, without waiting for the keychain. */

@@ -21,7 +21,7 @@ export class AlertPresenter {
   }
 
   /** `alerts` must be in descending priority. */
-  update(alerts: Alert[], settings: Settings): void {
+  presentAlerts(alerts: Alert[], settings: Settings): void {
     const soundingAlerts = alerts.filter((alert) => alert.phase === 'sounding');
     const [topAlert] = soundingAlerts;
     if (!topAlert) {

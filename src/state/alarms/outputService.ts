@@ -88,14 +88,14 @@ export class OutputService {
 
     this.ownsNotifications ||= isForeground || requests.length > 0;
     if (this.ownsNotifications) {
-      this.presenter.update(alerts, settings);
+      this.presenter.presentAlerts(alerts, settings);
       this.updateWatchdog(requests);
     }
 
     const location = requests.find((request) => request.location)?.location ?? null;
     // Location cannot restart in the background, so it runs on while the stored watch is unread.
     const isWatchUnread = this.requests.watch === undefined;
-    if (location || !isWatchUnread) this.background.update(location, isForeground);
+    if (location || !isWatchUnread) this.background.applyRequest(location, isForeground);
     this.prepareSiren(location && { sound: settings.sound, volume: settings.volume });
 
     const hadAlerts = this.store.getState().alerts.length > 0;

@@ -14,7 +14,7 @@ import type { LocationRequest } from '@ports/location';
 
 import type { NetworkServices } from '../account/networkServices';
 import { isAlarmAction } from '../device/deviceInputs';
-import { readDocument } from '../sync/readDocument';
+import { readDocumentWithRetry } from '../readDocumentWithRetry';
 import { CrewReporter } from './crewReporter';
 import type { LiveFeed } from './liveFeed';
 
@@ -55,7 +55,7 @@ export class CrewService {
   async load(): Promise<void> {
     const { identity } = this.services;
     const [storedState, storedIdentity] = await Promise.all([
-      readDocument(this.services, crewDocument),
+      readDocumentWithRetry(this.services, crewDocument),
       identity.readStoredIdentity(),
     ]);
     if (storedState && !this.state.boatId) {

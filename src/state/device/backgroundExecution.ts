@@ -26,7 +26,7 @@ export class BackgroundExecution {
     this.keepAwakeCall.invalidate();
   }
 
-  update(backgroundRequest: LocationRequest | null, isForeground: boolean): void {
+  applyRequest(backgroundRequest: LocationRequest | null, isForeground: boolean): void {
     const { ticker, device, location } = this.ports;
     const isMonitoring = backgroundRequest !== null;
     void runGuarded('ticker.setBackgroundEnabled', () => ticker.setBackgroundEnabled(isMonitoring));

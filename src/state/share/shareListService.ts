@@ -5,7 +5,7 @@ import { shareListDocument } from '@data/shareListDocument';
 
 import type { NetworkServices } from '../account/networkServices';
 import { ignoreRequestError } from '../account/requestErrors';
-import { readDocument } from '../sync/readDocument';
+import { readDocumentWithRetry } from '../readDocumentWithRetry';
 import type { SyncOutcome, SyncQueueService } from '../sync/syncQueueService';
 
 /** This phone's stored copy of the account's links, so that they can be revoked offline. */
@@ -47,7 +47,7 @@ export class ShareListService {
   }
 
   private async loadList(): Promise<void> {
-    const stored = await readDocument(this.services, shareListDocument);
+    const stored = await readDocumentWithRetry(this.services, shareListDocument);
     if (stored && this.store.getState() === EMPTY_SHARE_LIST) this.store.setState(stored);
   }
 

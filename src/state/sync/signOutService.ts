@@ -7,8 +7,8 @@ import { signOutsDocument } from '@data/sync/syncDocuments';
 import type { Backend, Call } from '@ports/backend';
 
 import type { NetworkServices } from '../account/networkServices';
+import { readDocumentWithRetry } from '../readDocumentWithRetry';
 import { PeriodicRequest } from './periodicRequest';
-import { readDocument } from './readDocument';
 import { sendWithdrawal } from './sendOperation';
 import type { SyncQueueService } from './syncQueueService';
 
@@ -35,7 +35,7 @@ export class SignOutService {
   }
 
   async load(): Promise<void> {
-    const stored = await readDocument(this.services, signOutsDocument);
+    const stored = await readDocumentWithRetry(this.services, signOutsDocument);
     if (stored?.length) this.commitSignOuts([...stored, ...this.signOuts]);
   }
 

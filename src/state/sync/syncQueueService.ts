@@ -22,7 +22,7 @@ import type { ShareLink } from '@core/wire/share';
 import { syncQueueDocument } from '@data/sync/syncDocuments';
 
 import type { NetworkServices } from '../account/networkServices';
-import { readDocument } from './readDocument';
+import { readDocumentWithRetry } from '../readDocumentWithRetry';
 
 const MAX_RETRY_DELAY_MS = 30_000;
 const MAX_CONCURRENT_REQUEST_COUNT = 3;
@@ -37,7 +37,7 @@ export interface SyncOutcome {
 }
 
 function isFinalRefusal({ code }: RefusalError, operation: SyncOperation): boolean {
-  // Rows wait for a renewal. A link must not come into being long after it was asked for.
+  // Rows wait for a renewal. A link must not be created long after it was requested.
   if (code === 'premium_required') return operation.type === 'createShare';
   return code !== 'unauthorized' && code !== 'too_many_attempts';
 }
@@ -62,14 +62,14 @@ export class SyncQueueService {
   }
 
   async load(): Promise<void> {
-    const stored = await readDocument(this.services, syncQueueDocument);
+    const stored = await readDocumentWithRetry(this.services, syncQueueDocument);
     this.isLoaded = true;
     const recent = this.store.getState();
     if (stored || recent.boatId) this.commitQueue(stored ? mergeQueues(stored, recent) : recent);
     this.handleIdentity(this.services.identity.store.getState());
   }
 
-  /** Stores `operation`, and sends it until the server accepts it or refuses it for good. */
+  /** Stores `operation`, and sends it until the server accepts it or refuses it permanently. */
   enqueue(operation: SyncOperation): void {
     this.commitQueue(enqueueOperation(this.store.getState(), operation));
     // The concurrency limit does not apply here, so an alarm never waits for a stalled request.
@@ -115,7 +115,7 @@ export class SyncQueueService {
     const dueAt = this.retries.get(operation)?.dueAt ?? -Infinity;
     const isDue = ports.clock.read().monotonicMs >= dueAt && !this.activeOperations.has(operation);
     if (!isDue || !identity.getToken('account')) return false;
-    // A lapse holds back the rows, and nothing may wait behind them.
+    // Rows are not sent during a lapse, so no operation may wait for them.
     if (identity.store.getState().isLapsed) return !requiresPrimaryRole(operation);
     return !hasQueuedPrerequisite(this.store.getState(), operation);
   }

@@ -2,7 +2,7 @@ import type { DocumentDefinition } from '@data/documentStore';
 import type { Ports } from '@ports/ports';
 import type { Unsubscribe } from '@ports/subscription';
 
-import type { CoreServices } from '../coreServices';
+import type { CoreServices } from './coreServices';
 
 /** Listens to the ports, because `inputs` may be waiting for this document before it starts. */
 async function waitForTickOrFix({ ticker, location }: Ports): Promise<void> {
@@ -14,7 +14,7 @@ async function waitForTickOrFix({ ticker, location }: Ports): Promise<void> {
 }
 
 /** Repeats a read that the store rejects, so that a failure is not taken for an absent document. */
-export async function readDocument<Value>(
+export async function readDocumentWithRetry<Value>(
   core: CoreServices,
   definition: DocumentDefinition<Value>,
 ): Promise<Value | null> {

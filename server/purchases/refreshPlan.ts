@@ -25,7 +25,7 @@ async function refreshPurchase(context: ServerContext, userId: string, key: Purc
 }
 
 /** Asks the stores about the user's purchases that are due, and updates the recorded plan. */
-export async function findRenewal(context: ServerContext, userId: string): Promise<void> {
+export async function refreshPlan(context: ServerContext, userId: string): Promise<void> {
   const duePurchases = await claimDuePurchases(context.database, userId);
   const lookups = duePurchases.map((key) => refreshPurchase(context, userId, key));
   await Promise.race([Promise.all(lookups), delay(MAX_WAIT_MS, null, { ref: false })]);
