@@ -16,6 +16,11 @@ async function parseMail(stream: NodeJS.ReadableStream): Promise<ReceivedMail> {
   return { to: to?.[0]?.address ?? '', subject, text };
 }
 
+/** The code in the newest of the `mails` to `email`. */
+export function findSignInCode(mails: readonly ReceivedMail[], email: string): string | null {
+  return mails.findLast(({ to }) => to === email)?.text.match(/\d{6}/)?.[0] ?? null;
+}
+
 /** An SMTP server on a free loopback port. It calls `onMail` before it accepts each message. */
 export async function startSmtpSink(onMail: (mail: ReceivedMail) => void) {
   const smtpServer = new SMTPServer({

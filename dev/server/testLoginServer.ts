@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 import cors from 'cors';
 import express from 'express';
 
-import type { ReceivedMail } from './smtpSink';
+import { findSignInCode, type ReceivedMail } from './smtpSink';
 import { TEST_LOGIN_EMAIL } from './testLogin';
 
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
@@ -14,8 +14,7 @@ export async function startTestLoginServer(mails: readonly ReceivedMail[], port:
   const httpServer = express()
     .use(cors({ origin: LOOPBACK_ORIGIN }))
     .get('/test-login-code', (_request, response) => {
-      const mail = mails.findLast(({ to }) => to === TEST_LOGIN_EMAIL);
-      response.json(mail?.text.match(/\d{6}/)?.[0] ?? null);
+      response.json(findSignInCode(mails, TEST_LOGIN_EMAIL));
     })
     .listen(port, '127.0.0.1');
   await once(httpServer, 'listening');

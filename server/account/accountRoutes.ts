@@ -6,12 +6,10 @@ import { changeBoat } from '../boats/boatTransaction';
 import type { ServerContext } from '../context';
 import { sendJson } from '../http/response';
 import { refreshPlan } from '../purchases/refreshPlan';
-import { addPurchaseRoutes } from '../purchases/purchaseRoutes';
 import { deleteUser, getAccount } from './accountQueries';
 
 export function addAccountRoutes(app: Express, context: ServerContext): void {
   const { database } = context;
-  addPurchaseRoutes(app, context);
 
   app.get('/account', async (request, response) => {
     const { userId, deviceId } = await authorizeAccount(context, request, 'free');

@@ -11,6 +11,7 @@ import type { ServerContext } from '../context';
 import { addLiveRoutes } from '../live/liveRoutes';
 import { addMemberRoutes } from '../members/memberRoutes';
 import { addPublicPageRoutes } from '../publicPage/publicPageRoutes';
+import { addPurchaseRoutes } from '../purchases/purchaseRoutes';
 import { addRollCallRoutes } from '../rollCalls/rollCallRoutes';
 import { addSessionRoutes } from '../sessions/sessionRoutes';
 import { addShareRoutes } from '../shares/shareRoutes';
@@ -40,6 +41,7 @@ export function createApp(context: ServerContext): Express {
   addShareRoutes(app, context);
   addAuthRoutes(app, context);
   addAccountRoutes(app, context);
+  addPurchaseRoutes(app, context);
 
   app.get('/health', async (_request, response) => {
     await context.database.query('SELECT 1');

@@ -3,7 +3,7 @@ import { pino } from 'pino';
 import { createHttpBackend } from '@data/backend/httpBackend';
 
 import { createDevPurchaseVerifiers } from '../../../dev/billing/devPurchaseVerifiers';
-import { startSmtpSink, type ReceivedMail } from '../../../dev/server/smtpSink';
+import { findSignInCode, startSmtpSink, type ReceivedMail } from '../../../dev/server/smtpSink';
 import { readConfig } from '../../../server/config';
 import type { ServerDependencies } from '../../../server/context';
 import { Database } from '../../../server/database/database';
@@ -60,7 +60,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     logLines,
     /** The code in the newest mail to `email`. */
     readCode(email: string): string {
-      const code = mails.findLast((mail) => mail.to === email)?.text.match(/\d{6}/)?.[0];
+      const code = findSignInCode(mails, email);
       if (!code) throw new Error(`No sign-in code was mailed to ${email}`);
       return code;
     },
