@@ -10,10 +10,9 @@ import type { DeviceCheckResults } from '@core/readiness/deviceChecks';
 import { FULL_VOLUME, MIN_AUDIBLE_VOLUME } from '../audio/volumeLevels';
 import { createDeviceChecks } from '../system/deviceChecks';
 import {
+  LOCATION_RESOLVERS,
   readLocationChecks,
   requestOrOpenSettings,
-  resolveBackgroundLocation,
-  resolveForegroundLocation,
 } from '../system/permissions';
 import { ensureReminderChannel, findMutedAlarmChannelId } from './channels';
 import { readLowestStreamVolume, setStreamVolumes } from './volume';
@@ -58,9 +57,7 @@ export const androidDeviceChecks = createDeviceChecks({
     async () => ({ volume: (await readLowestStreamVolume()) >= MIN_AUDIBLE_VOLUME }),
   ],
   resolvers: {
-    location: resolveForegroundLocation,
-    preciseLocation: resolveForegroundLocation,
-    backgroundLocation: resolveBackgroundLocation,
+    ...LOCATION_RESOLVERS,
     locationServices: () => startActivityAsync(ActivityAction.LOCATION_SOURCE_SETTINGS),
     notifications: resolveNotifications,
     alarmChannel: async () => notifee.openNotificationSettings(await findMutedAlarmChannelId()),

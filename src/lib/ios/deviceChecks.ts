@@ -7,10 +7,9 @@ import type { DeviceCheckResults } from '@core/readiness/deviceChecks';
 import { FULL_VOLUME, MIN_AUDIBLE_VOLUME } from '../audio/volumeLevels';
 import { createDeviceChecks } from '../system/deviceChecks';
 import {
+  LOCATION_RESOLVERS,
   readLocationChecks,
   requestOrOpenSettings,
-  resolveBackgroundLocation,
-  resolveForegroundLocation,
 } from '../system/permissions';
 import { HAS_CRITICAL_ALERT_ENTITLEMENT } from './criticalAlerts';
 
@@ -39,9 +38,7 @@ export const iosDeviceChecks = createDeviceChecks({
     async () => ({ volume: (await getVolume()).volume >= MIN_AUDIBLE_VOLUME }),
   ],
   resolvers: {
-    location: resolveForegroundLocation,
-    preciseLocation: resolveForegroundLocation,
-    backgroundLocation: resolveBackgroundLocation,
+    ...LOCATION_RESOLVERS,
     notifications: () => requestOrOpenSettings(getPermissionsAsync, requestNotifications),
     volume: () => setVolume(FULL_VOLUME),
   },

@@ -5,6 +5,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 
 import type { BatteryReading } from '@core/watch/watchEvent';
+import { DEFAULT_DEVICE_NAME } from '@core/wire/member';
 import type { Device } from '@ports/device';
 import type { AppLifecycle } from '@ports/time';
 
@@ -21,7 +22,7 @@ async function readBattery(): Promise<BatteryReading> {
 
 export function createDevice(lifecycle: AppLifecycle): Device {
   return {
-    name: modelName ?? 'Phone',
+    name: modelName ?? DEFAULT_DEVICE_NAME,
     localeUnits: getLocales()[0].measurementSystem === 'us' ? 'imperial' : 'metric',
     createUuid: randomUUID,
     readBattery,

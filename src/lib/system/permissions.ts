@@ -15,14 +15,14 @@ export async function requestOrOpenSettings(
   else await Linking.openSettings();
 }
 
-export function resolveForegroundLocation(): Promise<void> {
+function resolveForegroundLocation(): Promise<void> {
   return requestOrOpenSettings(
     Location.getForegroundPermissionsAsync,
     Location.requestForegroundPermissionsAsync,
   );
 }
 
-export async function resolveBackgroundLocation(): Promise<void> {
+async function resolveBackgroundLocation(): Promise<void> {
   // Both systems offer "always" only after "while using".
   const { granted } = await Location.requestForegroundPermissionsAsync();
   if (!granted) return Linking.openSettings();
@@ -31,6 +31,12 @@ export async function resolveBackgroundLocation(): Promise<void> {
     Location.requestBackgroundPermissionsAsync,
   );
 }
+
+export const LOCATION_RESOLVERS = {
+  location: resolveForegroundLocation,
+  preciseLocation: resolveForegroundLocation,
+  backgroundLocation: resolveBackgroundLocation,
+};
 
 export async function readLocationChecks(): Promise<DeviceCheckResults> {
   const [foreground, background, locationServices] = await Promise.all([
