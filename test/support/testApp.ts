@@ -11,7 +11,7 @@ import { FakePhone } from '../../dev/phone/fakePhone';
 import { connectBackend } from '../../dev/push/fakeNetwork';
 import { LocalPushGateway } from '../../dev/push/localPushGateway';
 import { createMemoryBackend } from '../backend/memory/memoryBackend';
-import { ANCHOR, START_TIME_MS } from './fixtures';
+import { ANCHOR, createSetup, START_TIME_MS } from './fixtures';
 import { MemoryStorage } from './memoryStorage';
 
 export type TestApp = Awaited<ReturnType<typeof startTestApp>>;
@@ -101,4 +101,12 @@ export async function startTestApp({
     sendFix,
     restartApp,
   };
+}
+
+/** An app whose watch has a 25 m limit and one fix, 10 m from the anchor. */
+export async function startArmedApp(options?: Parameters<typeof startTestApp>[0]) {
+  const app = await startTestApp(options);
+  app.services.watch.arm(createSetup());
+  await app.sendFix(10);
+  return app;
 }

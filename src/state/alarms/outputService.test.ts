@@ -1,17 +1,9 @@
-import { createSetup } from '../../../test/support/fixtures';
-import { startTestApp } from '../../../test/support/testApp';
+import { startArmedApp, startTestApp } from '../../../test/support/testApp';
 
 const BACKGROUND_LIFECYCLE = { isForeground: () => false, subscribe: () => () => {} };
 
 function createWatchdogSpy() {
   return { schedule: jest.fn(async () => {}), cancel: jest.fn(async () => {}) };
-}
-
-async function startArmedApp(portOverrides = {}) {
-  const app = await startTestApp({ portOverrides });
-  app.services.watch.arm(createSetup());
-  await app.sendFix(10);
-  return app;
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -38,7 +30,9 @@ test('an alarm does not vibrate when vibration is off', async () => {
 test('a failing siren does not stop the other outputs', async () => {
   jest.spyOn(console, 'warn').mockImplementation();
   const play = jest.fn().mockRejectedValue(new Error('Session activation failed'));
-  const app = await startArmedApp({ siren: { play, prepare: jest.fn(), stop: jest.fn() } });
+  const app = await startArmedApp({
+    portOverrides: { siren: { play, prepare: jest.fn(), stop: jest.fn() } },
+  });
 
   await app.sendFix(60);
 
@@ -63,7 +57,7 @@ test('a dismissal that never settles is retried', async () => {
 
 test('the watchdog is rescheduled once in 10 s', async () => {
   const watchdog = createWatchdogSpy();
-  const app = await startArmedApp({ watchdog });
+  const app = await startArmedApp({ portOverrides: { watchdog } });
 
   await app.advanceTime(20);
 

@@ -3,7 +3,7 @@ import { startTestApp } from '../../../test/support/testApp';
 
 const CHOSEN_SETTINGS = { intervalS: 60, steadyGps: true, units: 'imperial' } as const;
 
-async function startArmedApp() {
+async function startWithChosenSettings() {
   const app = await startTestApp();
   app.services.settings.update(CHOSEN_SETTINGS);
   app.services.watch.arm(createSetup());
@@ -17,7 +17,7 @@ function replaceStoredText({ storage }, key: string, text: string, replacement: 
 }
 
 test('settings that could not be read apply once the read succeeds', async () => {
-  const app = await startArmedApp();
+  const app = await startWithChosenSettings();
   app.storage.failsReads = true;
   const restartedApp = await app.restartApp();
 
@@ -28,7 +28,7 @@ test('settings that could not be read apply once the read succeeds', async () =>
 });
 
 test('a change made while the settings are unreadable keeps the stored ones', async () => {
-  const app = await startArmedApp();
+  const app = await startWithChosenSettings();
   app.storage.failsReads = true;
   const restartedApp = await app.restartApp();
 
@@ -41,7 +41,7 @@ test('a change made while the settings are unreadable keeps the stored ones', as
 });
 
 test('a stored setting that is out of range takes its default and keeps the others', async () => {
-  const app = await startArmedApp();
+  const app = await startWithChosenSettings();
   replaceStoredText(app, 'settings', '"accuracyThresholdM":20', '"accuracyThresholdM":99');
 
   const { services } = await app.restartApp();
@@ -53,7 +53,7 @@ test('a stored setting that is out of range takes its default and keeps the othe
 });
 
 test('a stored watch with a setting that is out of range resumes', async () => {
-  const app = await startArmedApp();
+  const app = await startWithChosenSettings();
   replaceStoredText(app, 'watch', '"accuracyThresholdM":20', '"accuracyThresholdM":99');
 
   const { services } = await app.restartApp();
@@ -62,7 +62,7 @@ test('a stored watch with a setting that is out of range resumes', async () => {
 });
 
 test('a watch resumes with its own settings when the stored ones are corrupt', async () => {
-  const app = await startArmedApp();
+  const app = await startWithChosenSettings();
   app.storage.items.set('settings', '{');
 
   const { services } = await app.restartApp();

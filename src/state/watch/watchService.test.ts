@@ -1,12 +1,5 @@
 import { ANCHOR, createSetup } from '../../../test/support/fixtures';
-import { startTestApp } from '../../../test/support/testApp';
-
-async function startArmedApp() {
-  const app = await startTestApp();
-  app.services.watch.arm(createSetup());
-  await app.sendFix(10);
-  return app;
-}
+import { startArmedApp, startTestApp } from '../../../test/support/testApp';
 
 function getSnapshot(app) {
   return app.services.watch.store.getState().snapshot;
