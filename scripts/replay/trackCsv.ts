@@ -24,8 +24,9 @@ function createCellError({ record, info }: Row, column: Column, problem: string)
 
 function parseNumber(row: Row, column: Column): number {
   const text = row.record[column]?.trim() ?? '';
-  if (column === 't_ms' && GROUPED_INTEGER_PATTERN.test(text))
+  if (column === 't_ms' && GROUPED_INTEGER_PATTERN.test(text)) {
     return Number(text.replace(/\D/g, ''));
+  }
   if (!DECIMAL_PATTERN.test(text)) throw createCellError(row, column, 'is not a plain number');
   return Number(text.replace(',', '.'));
 }

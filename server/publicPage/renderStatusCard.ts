@@ -47,8 +47,9 @@ function getCurrentFix({ snapshot, isPositionCurrent }: PublicSummary): WatchFix
 function describeDetail({ snapshot, isPositionCurrent }: PublicSummary, units: UnitSystem): string {
   const { fix } = snapshot;
   if (!fix) return 'No position';
-  if (!isPositionCurrent)
+  if (!isPositionCurrent) {
     return `Last seen ${formatDistance(fix.distanceM, units)} from the anchor`;
+  }
   return `Limit ${formatRadius(getEffectiveLimitM(snapshot), units)}`;
 }
 

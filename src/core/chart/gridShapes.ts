@@ -45,10 +45,12 @@ function getGridStepM(metresPerPoint: number, units: UnitSystem): number {
 
 function formatGridLines(origin: Point, spacing: number, { width, height }: Viewport): string {
   let lines = '';
-  for (let x = origin.x % spacing; x <= width; x += spacing)
+  for (let x = origin.x % spacing; x <= width; x += spacing) {
     lines += `M${x.toFixed(1)} 0V${height}`;
-  for (let y = origin.y % spacing; y <= height; y += spacing)
+  }
+  for (let y = origin.y % spacing; y <= height; y += spacing) {
     lines += `M0 ${y.toFixed(1)}H${width}`;
+  }
   return lines;
 }
 

@@ -34,8 +34,9 @@ export function createTrackCache(viewport: Viewport, accuracyThresholdM: number)
     let endPoint = startPoint;
     let commands = '';
     for (const point of points) {
-      if (endPoint && Math.hypot(point.x - endPoint.x, point.y - endPoint.y) < MIN_LINE_LENGTH)
+      if (endPoint && Math.hypot(point.x - endPoint.x, point.y - endPoint.y) < MIN_LINE_LENGTH) {
         continue;
+      }
       commands += `L${formatPoint(point)}`;
       endPoint = point;
     }

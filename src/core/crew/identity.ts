@@ -44,8 +44,9 @@ export function getMembership(identity: Identity): Membership | null {
   const { account, crew, isFollowingOwnBoat } = identity;
   const isPrimary = isPrimaryDevice(identity);
   const ownBoat = isPrimary || isFollowingOwnBoat ? account?.boat : null;
-  if (crew && crew.boat.id !== ownBoat?.id)
+  if (crew && crew.boat.id !== ownBoat?.id) {
     return { ...crew, role: 'secondary', tokenKind: 'crew' };
+  }
   if (!account || !ownBoat) return null;
   const role = isPrimary ? 'primary' : 'secondary';
   return { boat: ownBoat, deviceId: account.deviceId, role, tokenKind: 'account' };

@@ -28,8 +28,9 @@ function dropPrimaryRole(identity: Identity): Identity {
 
 /** The identity after the server refused the token of `kind` with `code`. */
 export function applyRefusal(identity: Identity, kind: TokenKind, code: RefusalCode): Identity {
-  if (kind === 'crew')
+  if (kind === 'crew') {
     return DEPARTURE_CODES.includes(code) ? { ...identity, crew: null } : identity;
+  }
   const { account } = identity;
   if (code === 'unauthorized') return applyAccount(identity, null);
   if (!account?.boat) return identity;

@@ -27,8 +27,9 @@ function connectGateway() {
   let elapsedMs = 0;
 
   function advanceTime(seconds: number) {
-    for (let second = 0; second < seconds; second++)
+    for (let second = 0; second < seconds; second++) {
       gateway.maintainConnection((elapsedMs += 1000));
+    }
   }
 
   return { gateway, sockets, socket: sockets[0]!, listener, advanceTime };

@@ -26,8 +26,9 @@ export function createAndroidTicker(clock: Clock, subscribeToWakeups: Ticker['su
 
   function handlePlayerStatus(): void {
     // The status that reports a pause is the last one, so playback has to resume from here.
-    if (isBackgroundEnabled)
+    if (isBackgroundEnabled) {
       void runGuarded('Resuming the tick player', () => player.ensurePlaying());
+    }
     emitTick();
   }
 

@@ -13,8 +13,9 @@ async function countClears(days, fetchTile) {
   const storage = new MemoryStorage();
   OfflineManager.clearAmbientCache.mockClear();
   globalThis.fetch = fetchTile;
-  for (const day of days)
+  for (const day of days) {
     await clearExpiredTiles({ accessToken: 'pk.test' }, storage, day * DAY_MS);
+  }
   return OfflineManager.clearAmbientCache.mock.calls.length;
 }
 

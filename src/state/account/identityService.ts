@@ -74,8 +74,9 @@ export class IdentityService {
 
   setOwnBoat(boat: Boat | null): void {
     const { account } = this.store.getState();
-    if (account && (!boat || boat.ownerId === account.user.id))
+    if (account && (!boat || boat.ownerId === account.user.id)) {
       this.setAccount({ ...account, boat });
+    }
   }
 
   /** Removing `account` or `crew` also removes its token. */
@@ -115,9 +116,12 @@ export class IdentityService {
 
   private async synchronizeToken(kind: TokenKind): Promise<void> {
     await this.tokens[kind].synchronize();
-    // A backup restored to another phone has the identity but not its token.
-    if (!this.getToken(kind)) this.handleRefusal(kind, 'unauthorized');
-    // Subscribers that were waiting for the token can now send.
-    else this.store.setState({});
+    if (this.getToken(kind)) {
+      // Subscribers that were waiting for the token can now send.
+      this.store.setState({});
+    } else {
+      // A backup restored to another phone has the identity but not its token.
+      this.handleRefusal(kind, 'unauthorized');
+    }
   }
 }

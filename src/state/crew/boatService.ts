@@ -78,8 +78,9 @@ export class BoatService {
     this.joinKey ??= ports.device.createUuid();
     const input = { code, deviceName, idempotencyKey: this.joinKey };
     const request = parseRequest(joinRequestSchema, input);
-    if (request.code === identity.store.getState().account?.boat?.joinCode)
+    if (request.code === identity.store.getState().account?.boat?.joinCode) {
       return this.followBoat();
+    }
     const { token, ...crew } = await api.callAnonymously((backend, call) =>
       backend.joinBoat(call, request),
     );

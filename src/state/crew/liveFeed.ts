@@ -51,8 +51,9 @@ export class LiveFeed {
   }
 
   private handleMessage(message: PushMessage): void {
-    if ('live' in message)
+    if ('live' in message) {
       this.events.emit({ type: 'view', view: message.live, roundTripMs: null });
+    }
     // The poll gets the same refusal, and `ApiClient` acts on it.
     if (message.type === 'refused') this.pollView().catch(ignoreRequestError);
   }

@@ -35,8 +35,12 @@ export class PurchaseReporter {
 
   /** Queues the transaction of `plan`, unless it is unchanged. Null discards the current one. */
   setPlan(plan: Plan | null): void {
-    if (plan?.transaction?.id === this.plan?.transaction?.id && plan?.active === this.plan?.active)
+    if (
+      plan?.transaction?.id === this.plan?.transaction?.id &&
+      plan?.active === this.plan?.active
+    ) {
       return;
+    }
     this.plan = plan;
     this.isSettled = !plan?.transaction;
     this.attemptCount = 0;

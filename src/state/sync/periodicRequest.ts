@@ -16,8 +16,9 @@ export class PeriodicRequest {
   runIfDue(intervalMs: number, sendRequest: () => Promise<unknown>): void {
     const { latestRun } = this;
     const { monotonicMs } = this.clock.read();
-    if (latestRun && (!latestRun.isSettled || monotonicMs - latestRun.startedAt < intervalMs))
+    if (latestRun && (!latestRun.isSettled || monotonicMs - latestRun.startedAt < intervalMs)) {
       return;
+    }
     const run = { startedAt: monotonicMs, isSettled: false };
     this.latestRun = run;
     void sendRequest()

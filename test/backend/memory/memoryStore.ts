@@ -65,8 +65,9 @@ export class MemoryStore {
   }
 
   requirePremium({ premiumUntil }: User): void {
-    if (!premiumUntil || Date.parse(premiumUntil) <= this.getNowMs())
+    if (!premiumUntil || Date.parse(premiumUntil) <= this.getNowMs()) {
       throwRefusal('premium_required');
+    }
   }
 
   authorizeDevice({ token }: { token: string }): DeviceRecord {

@@ -97,8 +97,9 @@ export class AudioSystem {
 
   private activateIosSession() {
     const mayActivate = this.state.isForeground || this.mode.interruptionMode === 'mixWithOthers';
-    if (this.state.conditions.isInCall || !mayActivate)
+    if (this.state.conditions.isInCall || !mayActivate) {
       throw new Error('Session activation failed');
+    }
   }
 
   private createPlayer(process: AppProcess, sound: string) {

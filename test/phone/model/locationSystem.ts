@@ -124,8 +124,9 @@ export class LocationSystem {
       this.stillSince = { elapsedS, distanceM: conditions.distanceM };
     }
     const mayPause = this.task && (this.task.options.pausesUpdatesAutomatically ?? true);
-    if (mayPause && elapsedS - this.stillSince.elapsedS >= IOS_PAUSE_DELAY_S)
+    if (mayPause && elapsedS - this.stillSince.elapsedS >= IOS_PAUSE_DELAY_S) {
       this.task.isPaused = true;
+    }
   }
 
   private advanceFeeds() {

@@ -18,8 +18,9 @@ export function createLocationPermissionCalls(conditions: Conditions, process: A
     getForegroundPermissionsAsync: () => getPermission(['whileUsing', 'always']),
     getBackgroundPermissionsAsync: () => getPermission(['always']),
     requestForegroundPermissionsAsync() {
-      if (conditions.locationPermission === 'undetermined')
+      if (conditions.locationPermission === 'undetermined') {
         conditions.locationPermission = 'whileUsing';
+      }
       return getPermission(['whileUsing', 'always']);
     },
     requestBackgroundPermissionsAsync() {
@@ -46,8 +47,9 @@ export function createNotificationPermissionCalls(conditions: Conditions, proces
   return process.createNativeCalls({
     getPermissionsAsync,
     requestPermissionsAsync() {
-      if (conditions.notificationPermission === 'undetermined')
+      if (conditions.notificationPermission === 'undetermined') {
         conditions.notificationPermission = 'granted';
+      }
       return getPermissionsAsync();
     },
   });

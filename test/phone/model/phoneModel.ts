@@ -155,8 +155,9 @@ export class PhoneModel {
 
   /** iOS starts React Native only when a scene connects, so never in the background. */
   private wakeProcess(cause: 'task' | 'notification') {
-    if (!this.state.process && IS_ANDROID)
+    if (!this.state.process && IS_ANDROID) {
       this.launchProcess().isOwnedByTaskManager = cause === 'task';
+    }
     const { process } = this.state;
     if (!process || process.isFrozen) return null;
     process.graceS = BACKGROUND_GRACE_S;
