@@ -4,14 +4,19 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { text as readText } from 'node:stream/consumers';
 
+import { scripts } from '../../../package.json';
+
 const PROJECT_DIRECTORY = path.join(__dirname, '..', '..', '..');
+
+/** The arguments of `npm run server` between `node` and the entry. */
+const NODE_OPTIONS = scripts.server.split(' ').slice(1, -1);
 
 /** Runs a server entry in a child process. Rejects with its stderr if it does not start. */
 export async function startServerProcess(
   settings: Record<string, string>,
   entryPath = 'server/main.ts',
 ) {
-  const child = spawn(process.execPath, ['--import', 'tsx', entryPath], {
+  const child = spawn(process.execPath, [...NODE_OPTIONS, entryPath], {
     cwd: PROJECT_DIRECTORY,
     env: { NODE_ENV: 'production', ...settings },
   });
