@@ -4,7 +4,7 @@ import { describeSyncProblem } from '@core/sync/syncStatus';
 import { useServices, useServiceState } from '@state/servicesContext';
 import { Notice } from '@ui/components/Notice';
 
-import { useDisplayedWatch } from '../watch/useDisplayedWatch';
+import { useDisplayedWatchValue } from '../watch/useDisplayedWatch';
 import { AcknowledgementNotice } from './AcknowledgementNotice';
 import { DepartureNotice } from './DepartureNotice';
 import { useFollowedBoatName } from './followHooks';
@@ -17,7 +17,7 @@ export function CrewNotices() {
   const wakeProblem = useServiceState(members.store, ({ unwakeableMembers }) =>
     describeUnwakeableMembers(unwakeableMembers),
   );
-  const topAlarm = useDisplayedWatch()?.alarms[0];
+  const topAlarmId = useDisplayedWatchValue((watch) => watch?.alarms[0]?.id);
   const isFollowing = useFollowedBoatName() !== null;
   const message = status === 'live' ? wakeProblem : describeSyncProblem(status)?.title;
   return (
@@ -29,7 +29,7 @@ export function CrewNotices() {
           action={{ label: 'View', onPress: () => router.navigate('/crew') }}
         />
       )}
-      {topAlarm && <AcknowledgementNotice alarmId={topAlarm.id} />}
+      {topAlarmId && <AcknowledgementNotice alarmId={topAlarmId} />}
       {!isFollowing && <DepartureNotice />}
     </>
   );

@@ -5,6 +5,7 @@ import { formatDuration } from '@core/units/time';
 import { useServices, useServiceState } from '@state/servicesContext';
 import { ActionButton } from '@ui/components/ActionButton';
 import { Icon } from '@ui/components/Icon';
+import { LiveRegion } from '@ui/components/LiveRegion';
 import { MAX_CONTENT_WIDTH, MAX_TEXT_SCALE, RADIUS, SPACING } from '@ui/metrics';
 import { getToneColors, usePalette } from '@ui/theme';
 
@@ -34,14 +35,15 @@ export function FollowStatusCard({ boatName }: { boatName: string }) {
       >
         <Icon name={icon} color={color} />
         <View style={styles.text}>
-          <Text
-            aria-live="polite"
-            variant={isLinkLost ? 'titleLarge' : 'titleMedium'}
-            maxFontSizeMultiplier={MAX_TEXT_SCALE.pinned}
-            style={{ color }}
-          >
-            {isLinkLost ? `${title} for ${statusAge}` : title}
-          </Text>
+          <LiveRegion announcement={title}>
+            <Text
+              variant={isLinkLost ? 'titleLarge' : 'titleMedium'}
+              maxFontSizeMultiplier={MAX_TEXT_SCALE.pinned}
+              style={{ color }}
+            >
+              {isLinkLost ? `${title} for ${statusAge}` : title}
+            </Text>
+          </LiveRegion>
           {detail && (
             <Text
               variant="bodyMedium"

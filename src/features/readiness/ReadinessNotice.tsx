@@ -3,12 +3,12 @@ import { router } from 'expo-router';
 import { getChartProblems } from '@core/readiness/readinessLines';
 import { Notice } from '@ui/components/Notice';
 
-import { useDisplayedWatch } from '../watch/useDisplayedWatch';
+import { useHasDisplayedWatch } from '../watch/useDisplayedWatch';
 import { useReadinessLines } from './useReadinessLines';
 
 /** Names the first failing readiness line. Renders nothing when there is none. */
 export function ReadinessNotice() {
-  const isWatching = useDisplayedWatch() !== null;
+  const isWatching = useHasDisplayedWatch();
   const [problem, ...otherProblems] = getChartProblems(useReadinessLines() ?? [], isWatching);
   if (!problem) return null;
 

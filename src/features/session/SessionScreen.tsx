@@ -1,4 +1,4 @@
-import { router, Stack, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
@@ -20,9 +20,6 @@ import { SessionFallback } from './SessionFallback';
 import { SessionFigures } from './SessionFigures';
 import { SessionNotices } from './SessionNotices';
 import { useSession } from './useSession';
-
-/** From iOS 26 a swipe to the right anywhere goes back by default, which competes with scrubbing. */
-const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 function SessionDetail({ session }: { session: Session }) {
   const { id, notes, summary } = session;
@@ -49,7 +46,6 @@ function SessionDetail({ session }: { session: Session }) {
         />
       }
     >
-      <Stack.Screen options={SCREEN_OPTIONS} />
       <ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
         <SessionFigures summary={summary} />
         <SessionNotices session={session} />

@@ -16,6 +16,7 @@ export function ShareButton() {
     <RoundButton
       icon="share-variant"
       label="Share"
+      caption="Share"
       onPress={hasBoat ? openShareScreen : () => requestPremium(openShareScreen)}
     />
   );

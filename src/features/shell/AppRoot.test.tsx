@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { findStringsOutsideText } from '../../../test/support/stringsOutsideText';
 import { Fleet } from '../../../test/sync/support/fleet';
 import { AppRoot } from './AppRoot';
 
@@ -21,13 +22,6 @@ const LAYOUT_EVENT = {
 };
 
 let phone;
-
-/** A string outside <Text> is an error on a phone, although react-native-web renders it. */
-function findStringsOutsideText(node, parentType = 'View') {
-  if (typeof node === 'string') return parentType === 'Text' ? [] : [node];
-  const hostType = typeof node.type === 'string' ? node.type : parentType;
-  return node.children.flatMap((child) => findStringsOutsideText(child, hostType));
-}
 
 /** Runs pending timers, and reports a size to each view that renders only once it has one. */
 async function flushRendering() {

@@ -12,7 +12,11 @@ import { FONT_ASSETS } from '@ui/fonts';
 import { AlarmOverlay } from '../alarm/AlarmOverlay';
 import { WelcomeScreen } from '../welcome/WelcomeScreen';
 import { AppThemeProvider } from './AppThemeProvider';
-import { renderScreenLayout, ScreenErrorBoundary } from './ScreenErrorBoundary';
+import { ScreenErrorBoundary } from './ScreenErrorBoundary';
+import { renderScreenLayout } from './screenLayout';
+
+/** From iOS 26 a swipe to the right anywhere goes back by default, which competes with charts. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -38,7 +42,7 @@ function AppScreens() {
       <ScreenErrorBoundary>
         <Portal.Host>
           {hasCompletedWelcome ? (
-            <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout} />
+            <Stack screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenLayout} />
           ) : (
             <WelcomeScreen />
           )}

@@ -42,11 +42,6 @@ export function ScreenErrorBoundary({ children }: { children: ReactNode }) {
   return <ErrorBoundary FallbackComponent={ScreenErrorFallback}>{children}</ErrorBoundary>;
 }
 
-/** A navigator's `screenLayout`, which gives each of its screens a boundary. */
-export function renderScreenLayout({ children }: { children: ReactNode }) {
-  return <ScreenErrorBoundary>{children}</ScreenErrorBoundary>;
-}
-
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { flexGrow: 1 },

@@ -6,7 +6,7 @@ import { Icon, type IconName } from '@ui/components/Icon';
 import { MAX_CONTENT_WIDTH, PRESSED_OPACITY, RADIUS, SPACING, TOUCH_TARGET } from '@ui/metrics';
 import { usePalette } from '@ui/theme';
 
-import { renderScreenLayout } from './ScreenErrorBoundary';
+import { renderScreenLayout } from './screenLayout';
 
 const TABS: { routeName: string; label: string; icon: IconName }[] = [
   { routeName: 'index', label: 'Watch', icon: 'anchor' },

@@ -7,7 +7,7 @@ import { RoundButton } from '@ui/components/RoundButton';
 import { SPACING, TOUCH_TARGET } from '@ui/metrics';
 
 import { ChartButtons, type ChartButtonsProps } from './ChartButtons';
-import { useDisplayedWatch } from './useDisplayedWatch';
+import { useHasDisplayedWatch } from './useDisplayedWatch';
 
 /** The chart's five buttons, the bunk view and two more. */
 const FULL_RAIL_HEIGHT = 8 * TOUCH_TARGET.regular + 4 * SPACING.sm;
@@ -23,7 +23,7 @@ interface WatchRailProps extends ChartButtonsProps {
  */
 export function WatchRail({ children, ...chartButtonsProps }: WatchRailProps) {
   const router = useRouter();
-  const hasWatch = useDisplayedWatch() !== null;
+  const hasWatch = useHasDisplayedWatch();
   const { size, handleLayout } = useLayoutSize();
   const [isExpanded, setIsExpanded] = useState(false);
   const isCompact = size !== null && size.height < FULL_RAIL_HEIGHT;

@@ -56,12 +56,17 @@ function getShownAccuracyM({ accuracyM, fix }: WatchSnapshot, currentFix: WatchF
 
 /** The header's small readings. Without a watch, accuracy and battery are this phone's own. */
 export function WatchReadings({ watch, currentFix, ...colors }: WatchReadingsProps) {
-  const { position, inputs } = useServices();
+  const { position, inputs, crew } = useServices();
   const { units } = useSettings();
   const ownAccuracyM = useServiceState(position.store, ({ fix }) => fix?.accuracyM ?? null);
   const ownBatteryPct = useServiceState(inputs.store, ({ battery }) => battery.pct);
+  const isLinkLost = useServiceState(
+    crew.store,
+    ({ snapshot, linkLossCause }) => snapshot === watch && linkLossCause !== null,
+  );
   const accuracyM = watch ? getShownAccuracyM(watch, currentFix) : ownAccuracyM;
   const batteryPct = watch ? watch.batteryPct : ownBatteryPct;
+  const battery = batteryPct === null || isLinkLost ? null : `${batteryPct}%`;
   const bearing =
     watch && currentFix && formatBearing(getBearingDeg(currentFix, watch.setup.anchor));
   const accuracy = accuracyM === null ? null : `±${formatDistance(accuracyM, units)}`;
@@ -69,7 +74,7 @@ export function WatchReadings({ watch, currentFix, ...colors }: WatchReadingsPro
     <View style={styles.readings}>
       <Reading {...colors} label="To anchor" value={bearing} />
       <Reading {...colors} label="Accuracy" value={accuracy} />
-      <Reading {...colors} label="Battery" value={batteryPct === null ? null : `${batteryPct}%`} />
+      <Reading {...colors} label="Battery" value={battery} />
       <Reading
         {...colors}
         label="Fix age"

@@ -1,9 +1,8 @@
-import { useIsFocused } from 'expo-router';
 import { useRef, useState } from 'react';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ScreenHiddenContext, useServices, useServiceState } from '@state/servicesContext';
+import { useServices, useServiceState } from '@state/servicesContext';
 import { HintedScrollView } from '@ui/components/HintedScrollView';
 import { MAX_CONTENT_WIDTH, SPACING, TOUCH_TARGET } from '@ui/metrics';
 
@@ -39,7 +38,7 @@ function LiveChart(props: Omit<ChartProps, 'scene'>) {
   return <Chart {...props} {...sceneProps} />;
 }
 
-function WatchLayout() {
+export function WatchScreen() {
   const followedBoatName = useFollowedBoatName();
   const isEditing = useServiceState(useServices().anchorDraft.store, ({ draft }) => draft !== null);
   const isOwner = useServiceState(useServices().boat.store, (state) => state.isOwner);
@@ -101,15 +100,6 @@ function WatchLayout() {
         </View>
       </View>
     </KeyboardAvoidingView>
-  );
-}
-
-export function WatchScreen() {
-  const isFocused = useIsFocused();
-  return (
-    <ScreenHiddenContext value={!isFocused}>
-      <WatchLayout />
-    </ScreenHiddenContext>
   );
 }
 

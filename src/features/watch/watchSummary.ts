@@ -78,7 +78,7 @@ export function summarizeWatch(watch: WatchSnapshot | null, settings: Settings):
     ? describeLimit(watch, currentFix, settings.units)
     : describeLastFix(watch, settings.units);
   const needsCaution =
-    watch.status === 'armed' && (watch.motion === 'moving' || !settings.alertDrag);
+    watch.status === 'armed' && (watch.motion === 'moving' || watch.isDragAlertOff);
   const presentation = needsCaution ? ARMED_WITH_CAUTION : STATUS_PRESENTATIONS[watch.status];
   return { ...presentation, detail, currentFix };
 }
