@@ -1,3 +1,5 @@
+import assert from 'node:assert';
+
 import { getOffset } from '@core/geo/geodesy';
 
 import { SIMULATION_ORIGIN } from '../../../dev/simulation/origin';
@@ -63,8 +65,9 @@ export function getWatchStatus(phone: PhoneDriver) {
 
 /** The armed anchor's offset in metres from the simulation origin. */
 export async function getAnchorOffset(phone: PhoneDriver) {
-  const { setup } = await getWatchState(phone);
-  return getOffset(SIMULATION_ORIGIN, setup.anchor);
+  const state = await getWatchState(phone);
+  assert(state, 'No watch is running');
+  return getOffset(SIMULATION_ORIGIN, state.setup.anchor);
 }
 
 /** Drags the pin of the open anchor sheet east by a multiple of the drawn swing radius. */
@@ -72,7 +75,9 @@ export async function dragPinEast(phone: PhoneDriver, radiusRatio: number) {
   const { page } = phone;
   const pin = phone.getButton('Anchor pin');
   await pin.hover();
-  const { x, y, width, height } = await pin.boundingBox();
+  const box = await pin.boundingBox();
+  assert(box, 'The anchor pin is not visible');
+  const { x, y, width, height } = box;
   const radius = Number(await page.getByTestId('chart-swing-circle').getAttribute('r'));
   await page.mouse.down();
   await page.mouse.move(x + width / 2 + radius * radiusRatio, y + height / 2, { steps: 8 });
