@@ -4,7 +4,8 @@ import { json, type Request, type Response } from 'express';
 import type { z } from 'zod';
 
 import { idSchema } from '@core/wire/fields';
-import { parseRequest, RefusalError } from '@core/wire/refusal';
+import { parseRequest } from '@core/wire/parseRequest';
+import { RefusalError } from '@core/wire/refusal';
 
 import { hashSecret } from '../secrets';
 

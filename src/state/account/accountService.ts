@@ -9,7 +9,7 @@ import {
   type User,
 } from '@core/wire/account';
 import type { Boat } from '@core/wire/boat';
-import { parseRequest } from '@core/wire/refusal';
+import { parseRequest } from '@core/wire/parseRequest';
 
 import type { CoreServices } from '../coreServices';
 import { PeriodicRequest } from '../sync/periodicRequest';

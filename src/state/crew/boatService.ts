@@ -9,7 +9,8 @@ import { findBlockingCheck } from '@core/readiness/deviceChecks';
 import { boatRequestSchema, joinRequestSchema, type Boat, type BoatRequest } from '@core/wire/boat';
 import type { LiveView } from '@core/wire/live';
 import { restoreWatchSnapshot } from '@core/wire/liveMapping';
-import { parseRequest, RefusalError } from '@core/wire/refusal';
+import { parseRequest } from '@core/wire/parseRequest';
+import { RefusalError } from '@core/wire/refusal';
 
 import type { NetworkServices } from '../account/networkServices';
 import { ignoreRequestError, isRefusal } from '../account/requestErrors';

@@ -2,10 +2,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { getCrewAlerts } from '@core/crew/crewAlerts';
 import { describeCrewNotice, type CrewNotice } from '@core/crew/crewNotice';
-import { requiresImmediateSave } from '@core/crew/crewSelectors';
 import { createCrewState, resumeCrewState, type CrewState } from '@core/crew/crewState';
 import { summarizeCrew, type CrewSummary } from '@core/crew/crewSummary';
 import { reduceCrew, type CrewEvent } from '@core/crew/reduceCrew';
+import { requiresImmediateSave } from '@core/crew/requiresImmediateSave';
 import { runGuarded } from '@core/runtime/runGuarded';
 import { Throttle } from '@core/runtime/throttle';
 import { createWatchClock } from '@core/watch/watchClock';

@@ -10,7 +10,7 @@ import {
   joinRequestSchema,
 } from '@core/wire/boat';
 import { getWakeState, type Member } from '@core/wire/member';
-import { parseRequest } from '@core/wire/refusal';
+import { parseRequest } from '@core/wire/parseRequest';
 import type { Backend } from '@ports/backend';
 
 import { createCode } from '../../../server/secrets';

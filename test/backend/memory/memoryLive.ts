@@ -1,6 +1,6 @@
 import { formatTimestamp } from '@core/units/time';
 import { getWriteSequence, liveStatusSchema, type LiveStatus } from '@core/wire/live';
-import { parseRequest } from '@core/wire/refusal';
+import { parseRequest } from '@core/wire/parseRequest';
 import { createRollCallReport, ROLL_CALL_DURATION_MS } from '@core/wire/rollCall';
 import type { Backend, BoatCall } from '@ports/backend';
 
