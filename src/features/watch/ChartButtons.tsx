@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.xs },
   column: { gap: SPACING.sm },
   group: {
-    borderRadius: RADIUS.pill,
+    borderRadius: RADIUS.card,
     outlineStyle: 'solid',
     outlineWidth: StyleSheet.hairlineWidth,
   },

@@ -40,6 +40,7 @@ export function RoundButton({
       onPress={onPress}
       style={({ pressed }) => [
         styles.button,
+        caption !== undefined && styles.captionedButton,
         !isPlain && filledStyle,
         pressed && { opacity: PRESSED_OPACITY },
       ]}
@@ -62,5 +63,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  caption: { fontSize: 10, lineHeight: 13, letterSpacing: -0.3, marginBottom: 6 },
+  captionedButton: { borderRadius: RADIUS.card },
+  caption: { fontSize: 10, lineHeight: 14, letterSpacing: -0.3 },
 });
