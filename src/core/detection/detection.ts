@@ -12,6 +12,7 @@ import {
   addSwingFix,
   addSwingMinute,
   createSwingHistory,
+  getProjectedDistancesM,
   swingHistorySchema,
 } from './swingHistory';
 import { exceedsAnyLimit, timescaleDistancesSchema } from './timescales';
@@ -60,13 +61,12 @@ export function updateDetection(
     swing = addSwingMinute(swing, minuteMean, setup.anchor);
     survey = addSurveyMinute(survey, minuteMean, setup);
   }
+  const allowance = isSteadyGpsOn ? getSteadyAllowance(noise) : getMeasuredAllowance(noise);
   if (isNewMinute || swing.steppedAt === fix.t) {
-    const { marginM } = isSteadyGpsOn ? getSteadyAllowance(noise) : getMeasuredAllowance(noise);
-    warningLimitsM = getWarningLimitsM(swing, setup, marginM);
+    warningLimitsM = getWarningLimitsM(swing, setup, allowance.marginM);
   }
-  if (warningLimitsM && exceedsAnyLimit(swing.smoothedDistancesM, warningLimitsM)) {
-    driftDetectedAt = fix.t;
-  }
+  const distancesM = getProjectedDistancesM(swing, allowance.level);
+  if (warningLimitsM && exceedsAnyLimit(distancesM, warningLimitsM)) driftDetectedAt = fix.t;
   return { noise, steadyFilter, swing, warningLimitsM, driftDetectedAt, survey };
 }
 

@@ -4,16 +4,27 @@ import { getBearingDeg, getDistanceM, normalizeLongitude } from '../geo/geodesy'
 import { positionSchema, type Position } from '../geo/position';
 import { getElapsedS, getSmoothingWeight, interpolatePosition } from './smoothing';
 import { clamp, roundToDecimetre } from './statistics';
-import { HISTORY_MINUTES, mapTimescales, timescaleDistancesSchema } from './timescales';
+import {
+  HISTORY_MINUTES,
+  mapTimescales,
+  timescaleDistancesSchema,
+  type TimescaleDistances,
+} from './timescales';
 
 const SAMPLE_INTERVAL_S = 5;
 const RECENT_SAMPLE_COUNT = 8;
 
 const USUAL_POSITION_MINUTES = 30;
 
-/** Someone who carries the phone aft covers this distance within this time. */
+/** Someone who carries the phone aft covers this distance. */
 const STEP_DISTANCE_M = 7;
-const STEP_DURATION_S = 15;
+/** The walk takes 15 s, and can straddle two fixes that are 10 s apart. */
+const STEP_DURATION_S = 25;
+
+/** Surge reverses within this time, so the outward speed that remains is likely to last as long. */
+const LOOK_AHEAD_S = 20;
+/** Bounds the look-ahead for a carried phone, which is faster than most drags and then stops. */
+const MAX_LOOK_AHEAD_M = 6.5;
 
 /** Speed is timed over this distance, which is well above GPS noise. */
 const SPEED_BASELINE_M = 10;
@@ -25,6 +36,8 @@ export const swingHistorySchema = z.object({
   /** Time of the latest fix. */
   t: z.number(),
   smoothedDistancesM: timescaleDistancesSchema,
+  /** Rate of change of the fast smoothed distance, averaged over `LOOK_AHEAD_S`. */
+  radialVelocityMPerS: z.number(),
   recentSamples: z.array(distanceSampleSchema),
   minuteDistancesM: z.array(z.number()),
   /** Time of the latest sudden outward step. */
@@ -42,6 +55,7 @@ export function createSwingHistory({ t, distanceM }: DistanceSample): SwingHisto
   return {
     t,
     smoothedDistancesM: mapTimescales(() => distanceM),
+    radialVelocityMPerS: 0,
     recentSamples: [],
     minuteDistancesM: [],
     steppedAt: null,
@@ -65,6 +79,12 @@ function addRecentSample(samples: DistanceSample[], fix: DistanceSample): Distan
   return [sample, ...samples.slice(0, RECENT_SAMPLE_COUNT - 1)];
 }
 
+function updateRadialVelocity(velocityMPerS: number, changeM: number, elapsedS: number): number {
+  if (elapsedS === 0) return velocityMPerS;
+  const weight = getSmoothingWeight(elapsedS, LOOK_AHEAD_S);
+  return velocityMPerS + weight * (changeM / elapsedS - velocityMPerS);
+}
+
 export function addSwingFix(history: SwingHistory, fix: DistanceSample): SwingHistory {
   const elapsedS = getElapsedS(history, fix);
   const smoothedDistancesM = mapTimescales(({ timeConstantS, maxSpeedMPerS }, name) => {
@@ -72,10 +92,12 @@ export function addSwingFix(history: SwingHistory, fix: DistanceSample): SwingHi
     const changeM = getSmoothingWeight(elapsedS, timeConstantS) * (fix.distanceM - previousM);
     return previousM + clamp(changeM, -maxSpeedMPerS * elapsedS, maxSpeedMPerS * elapsedS);
   });
+  const fastChangeM = smoothedDistancesM.fast - history.smoothedDistancesM.fast;
   return {
     ...history,
     t: fix.t,
     smoothedDistancesM,
+    radialVelocityMPerS: updateRadialVelocity(history.radialVelocityMPerS, fastChangeM, elapsedS),
     recentSamples: addRecentSample(history.recentSamples, fix),
     steppedAt: isOutwardStep(history.recentSamples, fix) ? fix.t : history.steppedAt,
   };
@@ -96,6 +118,18 @@ export function addSwingMinute(
     usualPosition: interpolatePosition(usualPosition, mean, 1 / minuteCount),
     turnDeg: Math.abs(normalizeLongitude(turnDeg)),
   };
+}
+
+/**
+ * The smoothed distances, with the fast one projected outward by `LOOK_AHEAD_S`. A multipath
+ * excursion starts as fast as a drag, so the projection fades out as `noiseLevel` rises to 1.
+ */
+export function getProjectedDistancesM(
+  { smoothedDistancesM, radialVelocityMPerS }: SwingHistory,
+  noiseLevel: number,
+): TimescaleDistances {
+  const lookAheadM = clamp(radialVelocityMPerS * LOOK_AHEAD_S, 0, MAX_LOOK_AHEAD_M);
+  return { ...smoothedDistancesM, fast: smoothedDistancesM.fast + (1 - noiseLevel) * lookAheadM };
 }
 
 /** Speed over the last `SPEED_BASELINE_M` away from the anchor, or null without such a movement. */

@@ -15,29 +15,29 @@ export interface Timescale {
 
 /** The early warning runs once for each. A slower drag leaves more time to average out the noise. */
 const TIMESCALES = {
-  /** A boat length in a minute. */
+  /** A boat length in a minute. The margin also covers the error of the look-ahead. */
   fast: {
     timeConstantS: 3,
-    maxSpeedMPerS: 0.5,
-    baselineMinutes: [1, 6],
-    marginM: 7.4,
-    noiseMarginRatio: 1.3,
+    maxSpeedMPerS: 0.8,
+    baselineMinutes: [1, 40],
+    marginM: 8.5,
+    noiseMarginRatio: 1.5,
   },
   /** A boat length in five minutes. */
   medium: {
     timeConstantS: 15,
     maxSpeedMPerS: 0.2,
     baselineMinutes: [4, 24],
-    marginM: 6.3,
-    noiseMarginRatio: 0.8,
+    marginM: 5.7,
+    noiseMarginRatio: 0.9,
   },
   /** A boat length in half an hour or more. */
   slow: {
     timeConstantS: 90,
     maxSpeedMPerS: 0.05,
     baselineMinutes: [45, 150],
-    marginM: 4.3,
-    noiseMarginRatio: 0.6,
+    marginM: 4.5,
+    noiseMarginRatio: 0.5,
   },
 } satisfies Record<string, Timescale>;
 

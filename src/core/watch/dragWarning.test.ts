@@ -58,6 +58,13 @@ describe('the early warning', () => {
     expect(watch.getRingKinds()).toEqual(['drag_warning', 'drag']);
   });
 
+  it.each([1, 2, 3, 4, 5])('precedes the automatic circle at one knot, with seed %i', (seed) => {
+    const watch = new SimulatedWatch({ seed, settings: { intervalS: 2 } });
+    watch.runMinutes(60);
+    watch.runUntilRing('drag', { dragSpeedMPerS: 0.5 });
+    expect(watch.getRingKinds()).toEqual(['drag_warning', 'drag']);
+  });
+
   it('needs a learnt swing', () => {
     const watch = new WatchDriver({ setup: { manualRadiusM: 60 } });
     watch.sendFixes(300, 20);
