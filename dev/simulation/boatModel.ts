@@ -1,6 +1,6 @@
-import { clamp } from '@core/detection/statistics';
 import { normalizeLongitude, toDegrees, toRadians } from '@core/geo/geodesy';
 import type { Offset } from '@core/geo/position';
+import { clamp } from '@core/math/clamp';
 
 import type { Random } from './random';
 

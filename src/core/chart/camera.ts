@@ -1,5 +1,6 @@
 import { applyOffset, EARTH_RADIUS_M, getOffset, toRadians } from '../geo/geodesy';
 import type { Position } from '../geo/position';
+import { clamp } from '../math/clamp';
 
 const SCALE_RANGE = { min: 0.03, max: 200 };
 /** The limit of Web Mercator tiles. */
@@ -35,10 +36,6 @@ export interface Insets {
 export interface Viewport extends Camera, Size {}
 
 export const NO_INSETS: Insets = { top: 0, right: 0, bottom: 0, left: 0 };
-
-function clamp(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
-}
 
 export function clampScale(metresPerPoint: number): number {
   return clamp(metresPerPoint, SCALE_RANGE.min, SCALE_RANGE.max);

@@ -1,5 +1,6 @@
 import { getBearingDeg } from '../geo/geodesy';
 import type { Position } from '../geo/position';
+import { clamp } from '../math/clamp';
 import { projectPosition, type Point, type Viewport } from './camera';
 import type { ChartPalette } from './chartPalette';
 import { getSceneAnchor, type ChartBoat, type ChartMarker, type ChartScene } from './scene';
@@ -27,7 +28,7 @@ const MIN_SYMBOL_SCALE = 0.45;
 
 function formatPlacement(viewport: Viewport, position: Position): string {
   const sizeRatio = Math.min(viewport.width, viewport.height) / FULL_SYMBOL_CHART_LENGTH;
-  const scale = Math.max(MIN_SYMBOL_SCALE, Math.min(1, sizeRatio));
+  const scale = clamp(sizeRatio, MIN_SYMBOL_SCALE, 1);
   return `${formatTranslation(projectPosition(viewport, position))} scale(${scale})`;
 }
 

@@ -1,5 +1,5 @@
+import { clamp } from '../math/clamp';
 import { getScatterM, type GpsNoise } from './gpsNoise';
-import { clamp } from './statistics';
 
 /** Receivers with a clear sky stay below the first scatter, and obstructed ones above the second. */
 const CLEAR_SCATTER_M = 3;

@@ -1,7 +1,3 @@
-export function clamp(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
-}
-
 export function getMean(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
 }

@@ -2,8 +2,9 @@ import { z } from 'zod';
 
 import { getBearingDeg, getDistanceM, normalizeLongitude } from '../geo/geodesy';
 import { positionSchema, type Position } from '../geo/position';
+import { clamp } from '../math/clamp';
 import { getElapsedS, getSmoothingWeight, interpolatePosition } from './smoothing';
-import { clamp, roundToDecimetre } from './statistics';
+import { roundToDecimetre } from './statistics';
 import {
   HISTORY_MINUTES,
   mapTimescales,

@@ -1,6 +1,7 @@
 import type { AnchorSetup } from '../anchor/anchorSetup';
 import { findBreach } from '../anchor/boundaries';
 import type { ChartMarker, ChartScene } from '../chart/scene';
+import { clamp } from '../math/clamp';
 import { TRACK_INTERVAL_MS } from '../track/thinning';
 import type { TrackFix } from '../track/trackFix';
 import type { Gap } from '../watch/watchState';
@@ -54,7 +55,7 @@ export function clampReplayTime(
   { startedAt, recordedUntil }: SessionSummary,
   timeMs: number,
 ): number {
-  return Math.min(recordedUntil, Math.max(startedAt, timeMs));
+  return clamp(timeMs, startedAt, recordedUntil);
 }
 
 export function getReplayStepMs(summary: SessionSummary): number {
