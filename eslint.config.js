@@ -46,6 +46,7 @@ module.exports = [
   { ignores: ['**/dist/', '**/.expo/', 'android/', 'ios/', 'coverage/', 'test-results/'] },
   ...expoConfig,
   prettierConfig,
+  { rules: { curly: ['error', 'multi-line'] } },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: ['test/**', '**/*.test.{ts,tsx}'],

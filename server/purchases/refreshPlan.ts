@@ -19,8 +19,9 @@ async function refreshPurchase(context: ServerContext, userId: string, key: Purc
     await savePurchase(context.database, store, purchase, userId);
   } catch (error) {
     if (!(error instanceof RefusalError)) throw error;
-    if (error.code === 'invalid_purchase')
+    if (error.code === 'invalid_purchase') {
       await deletePurchase(context.database, store, purchaseId);
+    }
   }
 }
 

@@ -24,7 +24,7 @@ export const anchorFormSchema = setupValuesSchema.extend({
 
 export type AnchorForm = z.infer<typeof anchorFormSchema>;
 export type LengthFieldName = keyof typeof SETUP_RANGES;
-export type AnchorFormErrors = Partial<Record<LengthFieldName, string>>;
+type AnchorFormErrors = Partial<Record<LengthFieldName, string>>;
 
 interface ParsedAnchorForm {
   /** Null while any field has an error. */

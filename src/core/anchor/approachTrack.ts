@@ -1,5 +1,6 @@
 import { getDistanceM } from '../geo/geodesy';
 import type { Position } from '../geo/position';
+import { clamp } from '../math/clamp';
 import type { Fix } from '../watch/fix';
 
 /** Fixes of a stationary boat are skipped, so that they do not evict the approach. */
@@ -29,5 +30,5 @@ export function findNearestFix(track: Fix[], position: Position): Fix | null {
 export function getAdjacentFix(track: Fix[], fix: Fix | null, step: -1 | 1): Fix | null {
   const lastIndex = track.length - 1;
   const index = fix ? track.indexOf(fix) : lastIndex;
-  return track[Math.min(lastIndex, Math.max(0, index + step))] ?? null;
+  return track[clamp(index + step, 0, lastIndex)] ?? null;
 }

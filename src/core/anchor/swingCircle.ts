@@ -5,7 +5,7 @@ const AUTO_BUFFER_RATIO = 0.1;
 
 type RodeGeometry = Pick<SetupValues, 'depthM' | 'bowHeightM' | 'rodeM'>;
 
-export interface SwingCircle {
+interface SwingCircle {
   radiusM: number;
   bufferM: number;
   /** The alarm boundary: `radiusM + bufferM`. */

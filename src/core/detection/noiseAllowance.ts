@@ -12,7 +12,7 @@ const MARGIN_SCATTER_RATIO = 1.4;
 /** A short measurement often misses the excursions. Its relative error is this over √samples. */
 const SCATTER_UNCERTAINTY = 2;
 
-export interface NoiseAllowance {
+interface NoiseAllowance {
   /** 0 under a clear sky, rising to 1 with poor reception. */
   level: number;
   /** Covers the multipath excursions that come with poor reception. Zero under a clear sky. */

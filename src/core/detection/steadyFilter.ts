@@ -23,7 +23,7 @@ export const steadyFilterSchema = z.object({
   outsideSince: z.number().nullable(),
 });
 
-export type SteadyFilter = z.infer<typeof steadyFilterSchema>;
+type SteadyFilter = z.infer<typeof steadyFilterSchema>;
 
 function filterPosition(previous: TimedPosition, fix: TimedPosition, noiseLevel: number) {
   const elapsedS = getElapsedS(previous, fix);

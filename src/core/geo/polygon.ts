@@ -1,5 +1,6 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 
+import { clamp } from '../math/clamp';
 import { getOffset } from './geodesy';
 import type { Offset, Position } from './position';
 
@@ -18,7 +19,7 @@ function getOriginToSegmentM(start: Offset, end: Offset): number {
   const lengthSquared = eastDelta ** 2 + northDelta ** 2;
   if (lengthSquared === 0) return Math.hypot(start.eastM, start.northM);
   const projection = -(start.eastM * eastDelta + start.northM * northDelta) / lengthSquared;
-  const fraction = Math.min(1, Math.max(0, projection));
+  const fraction = clamp(projection, 0, 1);
   return Math.hypot(start.eastM + fraction * eastDelta, start.northM + fraction * northDelta);
 }
 

@@ -23,7 +23,7 @@ export interface ReadinessLine {
   problem: ReadinessProblem | null;
 }
 
-export interface ReadinessInputs {
+interface ReadinessInputs {
   results: DeviceCheckResults;
   /** Accuracy of the current fix, or null without one. */
   accuracyM: number | null;

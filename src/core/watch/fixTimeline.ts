@@ -14,7 +14,7 @@ export const fixTimelineSchema = z.object({
     .nullable(),
 });
 
-export type FixTimeline = z.infer<typeof fixTimelineSchema>;
+type FixTimeline = z.infer<typeof fixTimelineSchema>;
 
 interface FixArrival {
   timestamp: number;

@@ -3,6 +3,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { clamp } from '@core/math/clamp';
+
 import { SPACING, TOUCH_TARGET } from '../metrics';
 import { usePalette } from '../theme';
 import { RoundButton } from './RoundButton';
@@ -38,7 +40,7 @@ export function SliderRow({
 
   function commitValue(nextValue: number) {
     setDraggedValue(null);
-    onChange(Math.min(max, Math.max(min, Math.round(nextValue / step) * step)));
+    onChange(clamp(Math.round(nextValue / step) * step, min, max));
   }
 
   return (
