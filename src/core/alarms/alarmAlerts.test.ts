@@ -26,6 +26,12 @@ test('a drag alert states the distance and the limit', () => {
   expect(createAlerts([DRAG_ALARM])[0].body).toBe('31 m from the anchor. The limit is 25 m.');
 });
 
+test('the stated limit includes the margin of Steady GPS', () => {
+  const [alert] = createAlerts([DRAG_ALARM], { steadyMarginM: 4 });
+
+  expect(alert.body).toBe('31 m from the anchor. The limit is 29 m.');
+});
+
 test('a drag alert marks the distance as old during a GPS alarm', () => {
   expect(createAlerts([DRAG_ALARM, { kind: 'stale' }])[0].body).toMatch(/^Last seen 31 m/);
 });

@@ -1,4 +1,4 @@
-import { getSwingCircle } from '../anchor/swingCircle';
+import { getEffectiveLimitM } from '../anchor/swingCircle';
 import { formatDistance, formatRadius, type UnitSystem } from '../units/length';
 import type { WatchSnapshot } from '../watch/watchSnapshot';
 import { isActiveGpsAlarm, isAwaitingAcknowledgement, type Alarm, type AlarmKind } from './alarm';
@@ -20,13 +20,13 @@ export function getAlarmTitle({ kind, boundary }: Pick<Alarm, 'kind' | 'boundary
 }
 
 function describeDistance({ boundary }: Alarm, snapshot: WatchSnapshot, units: UnitSystem): string {
-  const { fix, setup, alarms } = snapshot;
+  const { fix, alarms } = snapshot;
   if (!fix) return 'Check the boat’s position.';
   const prefix = alarms.some(isActiveGpsAlarm) ? 'Last seen ' : '';
   const distance = `${prefix}${formatDistance(fix.distanceM, units)} from the anchor.`;
   // A sector or keep-out area can be breached well within the circle's limit.
   if (boundary === 'sector' || boundary === 'keep_out') return distance;
-  return `${distance} The limit is ${formatRadius(getSwingCircle(setup).limitM, units)}.`;
+  return `${distance} The limit is ${formatRadius(getEffectiveLimitM(snapshot), units)}.`;
 }
 
 function describeBatteryLevel({ batteryPct }: WatchSnapshot): string {
