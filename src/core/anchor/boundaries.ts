@@ -50,3 +50,8 @@ export function findBreach(setup: AnchorSetup, position: Position): Breach | nul
   }
   return worst.excessM > 0 ? worst : null;
 }
+
+/** Whether one fix is so far past a boundary that its reported accuracy cannot explain it. */
+export function exceedsFixError(excessM: number, accuracyM: number): boolean {
+  return excessM > 2 * accuracyM;
+}

@@ -5,7 +5,7 @@ import {
   type Alarm,
 } from '../alarms/alarm';
 import type { Alert } from '../alarms/alert';
-import { findBreach } from '../anchor/boundaries';
+import { exceedsFixError, findBreach } from '../anchor/boundaries';
 import type { AlarmAction } from '../watch/watchEvent';
 import type { WatchSnapshot } from '../watch/watchSnapshot';
 import { getAlertRing } from './crewAlerts';
@@ -54,7 +54,7 @@ function isBreachConfirmed({ previous, next }: StatusChange): boolean {
   if (!next.fix) return false;
   const wasOutside = previous.alarms.some((alarm) => alarm.kind === 'drag' && alarm.isCauseActive);
   const isSecondFix = wasOutside && previous.fix?.t !== next.fix.t;
-  return isSecondFix || getExcessM(next) > 2 * next.fix.accuracyM;
+  return isSecondFix || exceedsFixError(getExcessM(next), next.fix.accuracyM);
 }
 
 function isRepeatDue({ dueAt, excessM }: RingRepeat, alarm: Alarm, change: StatusChange): boolean {

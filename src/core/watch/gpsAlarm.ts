@@ -1,5 +1,5 @@
 import type { Alarm } from '../alarms/alarm';
-import { findBreach } from '../anchor/boundaries';
+import { exceedsFixError, findBreach } from '../anchor/boundaries';
 import { getStaleTimeoutMs } from '../settings/settings';
 import {
   closeAlarm,
@@ -32,7 +32,7 @@ function isPoorFixRepeatDue(state: WatchState, { phase, ackAt }: Alarm): boolean
   if (clock.nowMs - ackAt < POOR_FIX_REPEAT_MS || gps.lastFixAt <= ackAt) return false;
   if (!latestFix || latestFix.t === acceptedFix?.t) return false;
   const excessM = findBreach(state.setup, latestFix)?.excessM ?? 0;
-  return excessM > 2 * latestFix.accuracyM;
+  return exceedsFixError(excessM, latestFix.accuracyM);
 }
 
 /** Stale and the GPS lost that follows are one episode, so the phase and deadline carry over. */

@@ -1,4 +1,5 @@
 import { ALARM_KINDS, type Alarm } from '../alarms/alarm';
+import { exceedsFixError } from '../anchor/boundaries';
 import { getStaleTimeoutMs } from '../settings/settings';
 import { findOpenAlarm } from './alarmTransitions';
 import type { WatchState } from './watchState';
@@ -32,7 +33,7 @@ export function isPositionKnown(state: WatchState): boolean {
 export function isBreachConfirmed(state: WatchState): boolean {
   const { breach, acceptedFix, consecutiveBreachCount } = state;
   if (!breach || !acceptedFix) return false;
-  return consecutiveBreachCount >= 2 || breach.excessM > 2 * acceptedFix.accuracyM;
+  return consecutiveBreachCount >= 2 || exceedsFixError(breach.excessM, acceptedFix.accuracyM);
 }
 
 /** Reflects the boat and the GPS even when their alerts are switched off. */
